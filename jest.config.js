@@ -1,0 +1,34 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const shared = {
+    restoreMocks: false,
+    setupFiles: ['<rootDir>/test/support/setup_hermes.js'],
+};
+
+function createPlatformProject(platform, testMatch) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        setupFiles: [...shared.setupFiles, 'react-native-gesture-handler/jestSetup'],
+        setupFilesAfterEnv: ['<rootDir>/test/support/setup_ui.js'],
+        testMatch,
+        transformIgnorePatterns,
+    };
+}
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            ...shared,
+            displayName: 'core',
+            testEnvironment: 'node',
+            testMatch: ['<rootDir>/test/(core|locales)/**/*.test.js'],
+        },
+        createPlatformProject('ios', [
+            '<rootDir>/test/(adapters|pages|widgets)/**/*.test.js',
+            '!**/*.android.test.js',
+        ]),
+        createPlatformProject('android', ['<rootDir>/test/**/*.android.test.js']),
+    ],
+};
