@@ -1,0 +1,8 @@
+/** Reads on every call, because the zone and the languages can change while the app runs. */
+export function createLocaleAdapter(Localization) {
+    return {
+        getLanguageTags: () => Localization.getLocales().map((locale) => locale.languageTag),
+        getTimeZone: () => Localization.getCalendars()[0].timeZone,
+        uses24HourClock: () => Boolean(Localization.getCalendars()[0].uses24hourClock),
+    };
+}

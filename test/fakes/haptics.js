@@ -1,0 +1,10 @@
+export function createFakeHaptics() {
+    const haptics = {
+        errorCount: 0,
+        signalError() {
+            haptics.errorCount += 1;
+        },
+        signalSelection() {},
+    };
+    return haptics;
+}
