@@ -1,7 +1,5 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete'];
-
 /** The database adapter over in-memory SQLite, plus `exportBytes()`, which returns the file. */
 export async function createSqlJsDatabase(initialBytes) {
     const { Database } = await initSqlJs();
@@ -68,15 +66,6 @@ export async function createSqlJsDatabase(initialBytes) {
             statements.clear();
             database = new Database();
         },
-        // export() reopens the database, which frees the statements and resets the PRAGMAs.
-        exportBytes() {
-            const pragmaScript = CONNECTION_PRAGMAS.map(
-                (name) => `PRAGMA ${name} = ${connection.getFirst(`PRAGMA ${name}`)[name]};`,
-            ).join('');
-            const bytes = database.export();
-            statements.clear();
-            database.run(pragmaScript);
-            return bytes;
-        },
+        exportBytes: () => database.export(),
     };
 }

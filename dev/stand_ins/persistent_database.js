@@ -1,4 +1,4 @@
-import { createStore, get, promisifyRequest } from 'idb-keyval';
+import { createStore, get, promisifyRequest, set } from 'idb-keyval';
 
 import { createSqlJsDatabase } from './database';
 
@@ -8,47 +8,45 @@ const DATABASE_KEY = 'hushbell.db';
 export async function createPersistentDatabase() {
     const withStore = createStore('hushbell-preview', 'files');
     const database = await createSqlJsDatabase(await get(DATABASE_KEY, withStore));
+    const memoryConnection = database.open();
     let isSaveQueued = false;
 
-    function saveBytes(key) {
+    function saveDatabase() {
+        isSaveQueued = false;
         const bytes = database.exportBytes();
         return withStore('readwrite', (store) => {
-            store.put(bytes, key);
+            store.put(bytes, DATABASE_KEY);
             // A reload aborts a transaction that is still waiting to commit automatically.
             store.transaction.commit();
             return promisifyRequest(store.transaction);
         });
     }
 
-    // Transactions are synchronous, so the microtask runs once, after the commit or the rollback.
+    // SQLite transactions are synchronous, so the microtask runs after the commit or the rollback.
     function queueSave() {
-        if (isSaveQueued) {
-            return;
+        if (!isSaveQueued) {
+            isSaveQueued = true;
+            queueMicrotask(saveDatabase);
         }
-        isSaveQueued = true;
-        queueMicrotask(() => {
-            isSaveQueued = false;
-            saveBytes(DATABASE_KEY);
-        });
     }
 
-    const memoryConnection = database.open();
     const connection = {
         ...memoryConnection,
-        execute(script) {
-            memoryConnection.execute(script);
-            queueSave();
-        },
         run(sql, params) {
-            memoryConnection.run(sql, params);
             queueSave();
+            memoryConnection.run(sql, params);
+        },
+        runTransaction(task) {
+            queueSave();
+            return memoryConnection.runTransaction(task);
         },
     };
 
     return {
         open: () => connection,
         archive() {
-            saveBytes(`hushbell-${Date.now()}.db`);
+            const archiveKey = `hushbell-${Date.now()}.db`;
+            get(DATABASE_KEY, withStore).then((bytes) => set(archiveKey, bytes, withStore));
             database.archive();
             queueSave();
         },

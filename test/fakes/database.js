@@ -27,13 +27,13 @@ export async function createFakeDatabase(initialBytes) {
     const database = {
         open: () => connection,
         archive() {
-            database.archivedFiles.push(sqlJsDatabase.exportBytes());
+            database.archiveCount += 1;
             sqlJsDatabase.archive();
         },
 
         /** The number of `run` calls so far. */
         writeCount: 0,
-        archivedFiles: [],
+        archiveCount: 0,
         exportBytes: sqlJsDatabase.exportBytes,
         /** Makes one later `run` call throw. A `writeNumber` of 1 is the next call. */
         failWrite(writeNumber) {
