@@ -35,7 +35,7 @@ function createConnection(database) {
     };
 }
 
-export function createDatabaseAdapter({ SQLite, FileSystem, nativeModule, platform }) {
+export function createDatabaseAdapter({ SQLite, FileSystem, nativeModule, clock, platform }) {
     const directoryPath = SQLite.defaultDatabaseDirectory;
     let database = null;
     let connection = null;
@@ -55,7 +55,7 @@ export function createDatabaseAdapter({ SQLite, FileSystem, nativeModule, platfo
             // closeSync also finalizes the cached statements.
             database?.closeSync();
             database = null;
-            const archiveName = `hushbell-${Date.now()}.db`;
+            const archiveName = `hushbell-${clock.getNow()}.db`;
             for (const suffix of FILE_SUFFIXES) {
                 const file = new FileSystem.File(`file://${directoryPath}`, DATABASE_NAME + suffix);
                 if (file.exists) {

@@ -50,7 +50,7 @@ export function createPhoneAdapters() {
     const clock = createClockAdapter(nativeModule);
 
     return {
-        database: createDatabaseAdapter({ SQLite, FileSystem, nativeModule, platform }),
+        database: createDatabaseAdapter({ SQLite, FileSystem, nativeModule, clock, platform }),
         preferences: createPreferencesAdapter(AsyncStorage),
         crypto: createCryptoAdapter(QuickCrypto),
         scheduler: createSchedulerAdapter({ Notifications, Linking, nativeModule, platform }),
