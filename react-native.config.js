@@ -1,0 +1,12 @@
+const { hasFirebaseFiles } = require('./plugins/firebase_files');
+
+const UNLINKED = { platforms: { android: null, ios: null } };
+
+module.exports = {
+    dependencies: hasFirebaseFiles()
+        ? {}
+        : {
+              '@react-native-firebase/app': UNLINKED,
+              '@react-native-firebase/crashlytics': UNLINKED,
+          },
+};
