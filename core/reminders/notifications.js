@@ -1,0 +1,142 @@
+import { getTranslator } from '../../locales/i18n';
+import { subscribeToTopics, TOPICS, tryCommitWrite } from '../database/commit_write';
+import { getNote } from '../notes/notes';
+import { HOUR_MS } from './durations';
+import { getNotificationId, parseNotificationId } from './notification_id';
+import { planNotifications } from './notification_plan';
+import { getNextOccurrence } from './recurrence';
+import { advanceRepeats, listDueRepeats } from './reminders';
+
+// iOS keeps 64 pending notifications and silently drops the rest.
+const CAPACITY = 60;
+
+function listPlannableNotes(core, now) {
+    const upcomingNotes = core.db.getAll(
+        `SELECT id, name, noteTime, repeat, timeZone FROM Note WHERE nextRemindAt > ?
+         ORDER BY nextRemindAt LIMIT ?`,
+        [now, CAPACITY + 1],
+    );
+    // A repeat is still due here only if advancing it failed, as on a full disk.
+    return [...upcomingNotes, ...listDueRepeats(core, now)];
+}
+
+function listPlannedNotifications(core, now, t) {
+    const notes = listPlannableNotes(core, now);
+    const { notifications, renewalAt } = planNotifications({ notes, now, capacity: CAPACITY });
+    if (renewalAt !== null) {
+        notifications.push({
+            noteId: null,
+            title: t('reminders.renewalNotice'),
+            fireAt: renewalAt,
+        });
+    }
+    return notifications.map((entry) => ({
+        ...entry,
+        id: getNotificationId(entry.noteId, entry.fireAt),
+    }));
+}
+
+// Android can deliver an inexact alarm up to an hour late.
+function isAwaitingDelivery(core, notificationId, now) {
+    const { noteId, fireAt } = parseNotificationId(notificationId);
+    const isRecentlyDue = fireAt <= now && fireAt > now - HOUR_MS;
+    const note = isRecentlyDue ? getNote(core, noteId) : null;
+    return Boolean(note?.remind) && getNextOccurrence(note, fireAt) === fireAt;
+}
+
+function storeNextNotificationIds(core, notifications) {
+    const storedRows = core.db.getAll(
+        'SELECT id, notificationId FROM Note WHERE notificationId IS NOT NULL',
+    );
+    const storedIds = new Map(storedRows.map((row) => [row.id, row.notificationId]));
+    const noteIds = new Set([...storedIds.keys(), ...notifications.map((entry) => entry.noteId)]);
+    const updates = [...noteIds]
+        .filter((noteId) => noteId !== null)
+        .map((noteId) => [
+            notifications.find((entry) => entry.noteId === noteId)?.id ?? null,
+            noteId,
+        ])
+        .filter(([notificationId, noteId]) => storedIds.get(noteId) !== notificationId);
+    if (updates.length > 0) {
+        tryCommitWrite(core, [], () => {
+            updates.forEach((params) =>
+                core.db.run('UPDATE Note SET notificationId = ? WHERE id = ?', params),
+            );
+        });
+    }
+}
+
+// Waits for every call, so that none is still in flight when the next run starts.
+async function settleAll(promises) {
+    const failure = (await Promise.allSettled(promises)).find(
+        ({ status }) => status === 'rejected',
+    );
+    if (failure) {
+        throw failure.reason;
+    }
+}
+
+async function scheduleNotification(core, { noteId, title, fireAt }) {
+    try {
+        await core.scheduler.schedule(noteId, title, fireAt);
+    } catch (error) {
+        // The system rejects a time that passed since planning, which is not a failure.
+        if (fireAt > core.clock.getNow()) {
+            throw error;
+        }
+    }
+}
+
+async function applyPlan(core) {
+    const { scheduler } = core;
+    const t = getTranslator(core.localeStore.getState().language);
+    await scheduler.setChannelName(t('reminders.title'));
+    core.notificationStore.setState({
+        permission: await scheduler.permission(),
+        canScheduleExactAlarms: scheduler.canScheduleExactAlarms(),
+    });
+    const scheduledIds = await scheduler.listScheduledIds();
+
+    const now = core.clock.getNow();
+    advanceRepeats(core, now);
+    const notifications = listPlannedNotifications(core, now, t);
+    storeNextNotificationIds(core, notifications);
+    const plannedIds = new Set(notifications.map((entry) => entry.id));
+    const obsoleteIds = scheduledIds.filter(
+        (id) => !plannedIds.has(id) && !isAwaitingDelivery(core, id, now),
+    );
+
+    await settleAll(obsoleteIds.map((id) => scheduler.cancel(id)));
+    // Listed ids are scheduled too: after an Android force stop they are listed but never fire.
+    await settleAll(notifications.map((entry) => scheduleNotification(core, entry)));
+}
+
+/** Makes the pending notifications match the notes. A failure sets `hasFailed`, never rejects. */
+export function reconcileNotifications(core) {
+    return core.notificationQueue.enqueue(async () => {
+        try {
+            await applyPlan(core);
+            core.notificationStore.setState({ hasFailed: false });
+        } catch (error) {
+            core.crashReports.recordError(error);
+            core.notificationStore.setState({ hasFailed: true });
+        }
+    });
+}
+
+/** Shows the system prompt if it is still allowed. */
+export async function requestNotificationPermission(core) {
+    await core.scheduler.requestPermission().catch(core.crashReports.recordError);
+    await reconcileNotifications(core);
+}
+
+export function startNotifications(core) {
+    const reconcile = () => reconcileNotifications(core);
+    reconcile();
+    return [
+        subscribeToTopics(core, [TOPICS.notes, TOPICS.vault], reconcile),
+        core.resumes.subscribe(reconcile),
+        core.localeStore.subscribe(reconcile),
+        core.scheduler.subscribeToDelivery(reconcile),
+    ];
+}

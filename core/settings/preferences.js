@@ -1,0 +1,45 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { commitWrite, TOPICS } from '../database/commit_write';
+import { resolveLocale } from './language';
+
+export const AUTO_LOCK_MINUTES = [1, 5, 15];
+
+const DEFAULT_PREFERENCES = { language: 'system', autoLockMin: 1 };
+
+/** Reads the copy that is available without a vault or a working database. */
+export async function readPreferenceCopy(adapters) {
+    const stored = await adapters.preferences.read().catch(adapters.crashReports.recordError);
+    return stored ?? DEFAULT_PREFERENCES;
+}
+
+export function getVaultPreferences(db) {
+    return db.getFirst('SELECT language, autoLockMin FROM Vault');
+}
+
+/** Reads the device's language, zone and clock format again. */
+export function refreshLocale(core) {
+    const locale = resolveLocale(core.locale, core.preferenceStore.getState().language);
+    if (!shallow(locale, core.localeStore.getState())) {
+        core.localeStore.setState(locale);
+    }
+}
+
+/** Saves `language` or `autoLockMin`. The Vault row is authoritative, and applies at once. */
+export async function savePreferences(core, changes) {
+    const preferences = { ...core.preferenceStore.getState(), ...changes };
+    commitWrite(core, [TOPICS.preferences], () => {
+        core.db.run('UPDATE Vault SET language = ?, autoLockMin = ?', [
+            preferences.language,
+            preferences.autoLockMin,
+        ]);
+    });
+    await applyPreferences(core, preferences);
+}
+
+/** Applies values already committed to the Vault row, and updates their copy. Never rejects. */
+export async function applyPreferences(core, preferences) {
+    core.preferenceStore.setState(preferences);
+    refreshLocale(core);
+    await core.preferences.write(preferences).catch(core.crashReports.recordError);
+}
