@@ -12,6 +12,29 @@ const FIREBASE_PLUGINS = [
     ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
 ];
 
+const INTER_DIRECTORY = './node_modules/@expo-google-fonts/inter';
+const MONO_DIRECTORY = './node_modules/@expo-google-fonts/jetbrains-mono';
+const FONT_FAMILIES = [
+    {
+        fontFamily: 'Inter',
+        fontDefinitions: [
+            { weight: 400, path: `${INTER_DIRECTORY}/400Regular/Inter_400Regular.ttf` },
+            { weight: 500, path: `${INTER_DIRECTORY}/500Medium/Inter_500Medium.ttf` },
+            { weight: 600, path: `${INTER_DIRECTORY}/600SemiBold/Inter_600SemiBold.ttf` },
+            { weight: 700, path: `${INTER_DIRECTORY}/700Bold/Inter_700Bold.ttf` },
+        ],
+    },
+    {
+        fontFamily: 'JetBrains Mono',
+        fontDefinitions: [
+            { weight: 400, path: `${MONO_DIRECTORY}/400Regular/JetBrainsMono_400Regular.ttf` },
+        ],
+    },
+];
+const FONT_PATHS = FONT_FAMILIES.flatMap((family) =>
+    family.fontDefinitions.map((font) => font.path),
+);
+
 const hasFirebase = hasFirebaseFiles();
 
 module.exports = {
@@ -56,6 +79,8 @@ module.exports = {
             'expo-splash-screen',
             { image: './assets/splash_icon.png', imageWidth: 112, backgroundColor: SPLASH_COLOR },
         ],
+        ['expo-font', { android: { fonts: FONT_FAMILIES }, ios: { fonts: FONT_PATHS } }],
+        '@react-native-vector-icons/material-design-icons',
         'react-native-quick-crypto',
         ...(hasFirebase ? FIREBASE_PLUGINS : []),
     ],
