@@ -37,6 +37,8 @@ module.exports = [
                 'error',
                 {
                     alphabetize: { order: 'asc' },
+                    pathGroups: [{ pattern: './**', group: 'sibling', position: 'after' }],
+                    distinctGroup: false,
                     groups: [
                         ['builtin', 'external'],
                         ['parent', 'sibling', 'index'],

@@ -1,15 +1,12 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const shared = {
-    restoreMocks: false,
-    setupFiles: ['<rootDir>/test/support/setup_hermes.js'],
-};
+const HERMES_SETUP = '<rootDir>/test/support/setup_hermes.js';
 
 function createPlatformProject(platform, testMatch) {
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        setupFiles: [...shared.setupFiles, 'react-native-gesture-handler/jestSetup'],
+        setupFiles: [HERMES_SETUP, 'react-native-gesture-handler/jestSetup'],
         setupFilesAfterEnv: ['<rootDir>/test/support/setup_ui.js'],
         testMatch,
         transformIgnorePatterns,
@@ -20,8 +17,8 @@ module.exports = {
     testTimeout: 60_000,
     projects: [
         {
-            ...shared,
             displayName: 'core',
+            setupFiles: [HERMES_SETUP],
             testEnvironment: 'node',
             testMatch: ['<rootDir>/test/(core|locales)/**/*.test.js'],
         },

@@ -3,31 +3,29 @@ import * as Clipboard from 'expo-clipboard';
 import * as Localization from 'expo-localization';
 import { AppState } from 'react-native';
 
-import { createBrowserCrypto } from './crypto';
-import { BrowserDatePicker } from './date_picker';
-import { createBrowserFiles } from './files';
-import { createPersistentDatabase } from './persistent_database';
-import { createBrowserScheduler } from './scheduler';
 import { createAppStateAdapter } from '../../adapters/app_state';
 import { createAndroidClipboardAdapter } from '../../adapters/clipboard';
 import { createClockAdapter } from '../../adapters/clock';
 import { createLocaleAdapter } from '../../adapters/locale';
 import { createPreferencesAdapter } from '../../adapters/preferences';
+import { createBrowserCrypto } from './crypto';
+import { BrowserDatePicker } from './date_picker';
+import { createBrowserFiles } from './files';
+import { createBrowserScheduler } from './scheduler';
 
 const nativeModule = {
     copySensitiveText: (text) => Clipboard.setStringAsync(text),
-    getElapsedRealtimeMs: () => performance.now(),
+    getElapsedRealtimeMs: () => performance.timeOrigin + performance.now(),
 };
 
-/** `database` replaces the default one, which persists in IndexedDB. */
-export async function createBrowserAdapters({ database } = {}) {
+export function createBrowserAdapters({ database }) {
     const query = new URLSearchParams(location.search);
     const permission = query.get('notifications') === 'denied' ? 'denied' : 'granted';
     const appState = createAppStateAdapter(AppState);
     const clock = createClockAdapter(nativeModule);
 
     return {
-        database: database ?? (await createPersistentDatabase()),
+        database,
         preferences: createPreferencesAdapter(AsyncStorage),
         crypto: createBrowserCrypto(),
         scheduler: createBrowserScheduler(permission),

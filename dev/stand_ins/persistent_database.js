@@ -2,12 +2,10 @@ import { createStore, get, promisifyRequest, set } from 'idb-keyval';
 
 import { createSqlJsDatabase } from './database';
 
-const DATABASE_KEY = 'hushbell.db';
-
 /** The sql.js database, loaded from IndexedDB and stored there again after each write. */
-export async function createPersistentDatabase() {
+export async function createPersistentDatabase(fileName) {
     const withStore = createStore('hushbell-preview', 'files');
-    const database = await createSqlJsDatabase(await get(DATABASE_KEY, withStore));
+    const database = await createSqlJsDatabase(await get(fileName, withStore));
     const memoryConnection = database.open();
     let isSaveQueued = false;
 
@@ -15,7 +13,7 @@ export async function createPersistentDatabase() {
         isSaveQueued = false;
         const bytes = database.exportBytes();
         return withStore('readwrite', (store) => {
-            store.put(bytes, DATABASE_KEY);
+            store.put(bytes, fileName);
             // A reload aborts a transaction that is still waiting to commit automatically.
             store.transaction.commit();
             return promisifyRequest(store.transaction);
@@ -45,8 +43,8 @@ export async function createPersistentDatabase() {
     return {
         open: () => connection,
         archive() {
-            const archiveKey = `hushbell-${Date.now()}.db`;
-            get(DATABASE_KEY, withStore).then((bytes) => set(archiveKey, bytes, withStore));
+            const archiveKey = `${fileName}.${Date.now()}`;
+            get(fileName, withStore).then((bytes) => set(archiveKey, bytes, withStore));
             database.archive();
             queueSave();
         },

@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, pbkdf2, randomBytes, randomUUID } from 'node:crypto';
+import { createCipheriv, createDecipheriv, pbkdf2Sync, randomBytes, randomUUID } from 'node:crypto';
 
 import { createCryptoAdapter } from '../../adapters/crypto';
 
@@ -6,7 +6,11 @@ import { createCryptoAdapter } from '../../adapters/crypto';
 const nodeQuickCrypto = {
     createCipheriv,
     createDecipheriv,
-    pbkdf2,
+    // Calls back without a worker thread, so that a test need only flush promises.
+    pbkdf2(password, salt, iterations, keyLength, digest, callback) {
+        const key = pbkdf2Sync(password, salt, iterations, keyLength, digest);
+        queueMicrotask(() => callback(null, key));
+    },
     randomBytes,
     randomUUID,
     stringToBuffer(text, encoding) {

@@ -1,5 +1,5 @@
-import { createEmitter } from './emitter';
 import { createLinksAdapter } from '../../adapters/links';
+import { createEmitter } from './emitter';
 
 export function createFakeLinks(Notifications) {
     const urlEvents = createEmitter();

@@ -6,3 +6,11 @@ jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The stack navigator and the draggable list import a deprecated React Native API.
+const printWarning = console.warn;
+console.warn = (message, ...args) => {
+    if (!String(message).startsWith('InteractionManager has been deprecated')) {
+        printWarning(message, ...args);
+    }
+};

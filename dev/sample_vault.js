@@ -1,0 +1,35 @@
+import dayjs from 'dayjs';
+
+import { saveAccount } from '../core/accounts/accounts';
+import { saveGroup } from '../core/accounts/groups';
+import { saveNote } from '../core/notes/notes';
+import { createVault } from '../core/vault/vault';
+import sample from './sample_vault.json';
+import { SAMPLE_MASTER_PASSWORD } from './test_logins';
+
+/** `due` is `{ inMinutes }`, or `{ inDays, hour }` in the local zone. */
+function getNoteTime(now, due) {
+    const time =
+        'inMinutes' in due
+            ? dayjs(now).add(due.inMinutes, 'minute').startOf('minute')
+            : dayjs(now).add(due.inDays, 'day').hour(due.hour).startOf('hour');
+    return time.valueOf();
+}
+
+export async function createSampleVault(core) {
+    const password = SAMPLE_MASTER_PASSWORD;
+    await createVault(core, { password, confirmation: password });
+    sample.groups.forEach((group) => saveGroup(core, group));
+    sample.accounts.forEach((account) => saveAccount(core, account));
+
+    // An account lists its newest note first.
+    for (const { due, ...note } of [...sample.notes].reverse()) {
+        const noteTime = due ? getNoteTime(core.clock.getNow(), due) : null;
+        saveNote(core, {
+            ...note,
+            id: core.crypto.createUuid(),
+            noteTime,
+            remind: noteTime !== null,
+        });
+    }
+}
