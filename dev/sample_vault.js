@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { saveAccount } from '../core/accounts/accounts';
 import { saveGroup } from '../core/accounts/groups';
 import { saveNote } from '../core/notes/notes';
+import { addTodo, setTodoDone } from '../core/todos/todos';
 import { createVault } from '../core/vault/vault';
 import sample from './sample_vault.json';
 import { SAMPLE_MASTER_PASSWORD } from './test_logins';
@@ -31,5 +32,12 @@ export async function createSampleVault(core) {
             noteTime,
             remind: noteTime !== null,
         });
+    }
+
+    // A new todo is added first.
+    for (const { text, done } of [...sample.todos].reverse()) {
+        const id = core.crypto.createUuid();
+        addTodo(core, { id, text });
+        setTodoDone(core, id, done);
     }
 }

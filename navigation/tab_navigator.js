@@ -4,6 +4,7 @@ import { AccountsScreen } from '../pages/accounts/accounts_screen';
 import { PasswordsScreen } from '../pages/passwords/passwords_screen';
 import { RemindersScreen } from '../pages/reminders/reminders_screen';
 import { SettingsScreen } from '../pages/settings/settings_screen';
+import { TodosScreen } from '../pages/todos/todos_screen';
 import { renderWithTicks } from '../state/tick_context';
 import { TabBar } from './tab_bar';
 
@@ -17,6 +18,7 @@ export function TabNavigator() {
         >
             <Tab.Screen name="Accounts" component={AccountsScreen} layout={renderWithTicks} />
             <Tab.Screen name="Reminders" component={RemindersScreen} layout={renderWithTicks} />
+            <Tab.Screen name="Todos" component={TodosScreen} />
             <Tab.Screen name="Passwords" component={PasswordsScreen} />
             <Tab.Screen name="Settings" component={SettingsScreen} />
         </Tab.Navigator>

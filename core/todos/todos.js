@@ -62,17 +62,6 @@ export function setTodoDone(core, id, done) {
     });
 }
 
-/** Moves the todo directly after the todo `previousId`, or before all others if that is null. */
-export function moveTodo(core, id, previousId) {
-    commitWrite(core, [TOPICS.todos], () => {
-        const sortOrder =
-            previousId === null
-                ? getFirstSortOrder(core)
-                : allocateSortOrderAfter(core, getTodo(core, previousId));
-        core.db.run('UPDATE TodoItem SET sortOrder = ? WHERE id = ?', [sortOrder, id]);
-    });
-}
-
 export function deleteTodo(core, id) {
     commitWrite(core, [TOPICS.todos], () => {
         core.db.run('DELETE FROM TodoItem WHERE id = ?', [id]);
