@@ -5,7 +5,10 @@ import { actAndFlush } from './render_app';
 
 export async function pressByRole(role, name) {
     const element = await screen.findByRole(role, { name });
-    await actAndFlush(() => fireEvent.press(element));
+    await actAndFlush(() => {
+        // Not awaited: a handler that opens the Unlock sheet stays pending until it closes.
+        fireEvent.press(element);
+    });
 }
 
 export function pressButton(name) {
