@@ -32,6 +32,10 @@ export function createFakeClock(initialNow) {
         setNow(epochMs) {
             now = epochMs;
         },
+        /** Restarts the monotonic clock from zero. Open a new core afterwards. */
+        reboot() {
+            elapsedRealtimeMs = 0;
+        },
         addAdvanceListener: advances.addListener,
     };
 }

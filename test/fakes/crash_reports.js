@@ -9,7 +9,11 @@ export function createFakeCrashReports() {
         async setEnabled(isEnabled) {
             crashReports.isEnabled = isEnabled;
         },
-        recordError() {},
+        recordError(error) {
+            crashReports.recordedErrors.push(error);
+        },
+
+        recordedErrors: [],
     };
     return crashReports;
 }

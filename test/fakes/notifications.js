@@ -13,6 +13,8 @@ export function createFakeNotifications({ platform, permission, appState, clock 
         isSchedulingFailing: false,
         channels: new Map(),
         pendingRequests: [],
+        /** Requests that are still listed, although a force stop removed their alarms. */
+        requestsWithoutAlarm: [],
         deliveredRequests: [],
         tapNotification(identifier) {
             lastResponse = { notification: { request: { identifier } } };
@@ -78,7 +80,11 @@ export function createFakeNotifications({ platform, permission, appState, clock 
         };
     }
 
-    clock.addAdvanceListener(() => system.pendingRequests.filter(isDue).forEach(deliverRequest));
+    clock.addAdvanceListener(() => {
+        system.pendingRequests
+            .filter((request) => isDue(request) && !system.requestsWithoutAlarm.includes(request))
+            .forEach(deliverRequest);
+    });
 
     return {
         system,

@@ -43,6 +43,10 @@ export function createFakeScheduler({ Notifications, platform }) {
         setExactAlarmsAllowed(isAllowed) {
             areExactAlarmsAllowed = isAllowed;
         },
+        /** As on Android: the pending notifications stay listed, but never fire. */
+        forceStop() {
+            system.requestsWithoutAlarm = [...system.pendingRequests];
+        },
         failScheduling(isFailing) {
             system.isSchedulingFailing = isFailing;
         },

@@ -1,6 +1,7 @@
 import { saveAccount } from '../../core/accounts/accounts';
 import { saveGroup } from '../../core/accounts/groups';
-import { saveNote } from '../../core/notes/notes';
+import { getNote, saveNote } from '../../core/notes/notes';
+import { encryptDraft, saveDraft } from '../../core/vault/drafts';
 import { SECRET_COLUMNS } from '../../core/vault/secrets';
 
 /** Each `add` function saves through the core and returns the new id. */
@@ -25,6 +26,25 @@ export function addNote(core, { accountIds = [addAccount(core)], ...fields } = {
 
 export function addReminder(core, { dueInMs, ...fields }) {
     return addNote(core, { remind: true, noteTime: core.clock.getNow() + dueInMs, ...fields });
+}
+
+export function editNote(core, noteId, changes) {
+    saveNote(core, { ...getNote(core, noteId), ...changes });
+}
+
+/** Without `id`, the draft is of a record that was never saved. */
+export function addDraft(core, { id = core.crypto.createUuid(), kind = 'account', form }) {
+    saveDraft(core, encryptDraft(core, { id, kind, form }));
+    return id;
+}
+
+/** Returns the stored `{ cipher, nonce }` of the account, note or draft `{ kind, id }`. */
+export function getCiphertext(core, { kind, id }) {
+    const { table, cipherColumn, nonceColumn } = SECRET_COLUMNS[kind];
+    return core.db.getFirst(
+        `SELECT ${cipherColumn} AS cipher, ${nonceColumn} AS nonce FROM ${table} WHERE id = ?`,
+        [id],
+    );
 }
 
 /** Overwrites the ciphertext of the account, note or draft `{ kind, id }`. */

@@ -35,6 +35,11 @@ export function restartCore(core) {
     return openTestCore(getRestartOptions(core));
 }
 
+/** A new process over the same adapters, so the uptime and pending notifications carry over. */
+export function reopenCore(core) {
+    return openCore(core);
+}
+
 /** Resolves once all work that waits only on promises has finished. */
 export function flushPromises() {
     return setImmediate();
