@@ -1,16 +1,23 @@
+import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { commitWrite, TOPICS } from '../database/commit_write';
-import { resolveLocale } from './language';
+import { parseInput } from '../validation';
+import { LANGUAGE_PREFERENCES, resolveLocale } from './language';
 
 export const AUTO_LOCK_MINUTES = [1, 5, 15];
 
 const DEFAULT_PREFERENCES = { language: 'system', autoLockMin: 1 };
 
+const preferencesSchema = z.object({
+    language: z.enum(LANGUAGE_PREFERENCES),
+    autoLockMin: z.literal(AUTO_LOCK_MINUTES),
+});
+
 /** Reads the copy that is available without a vault or a working database. */
 export async function readPreferenceCopy(adapters) {
     const stored = await adapters.preferences.read().catch(adapters.crashReports.recordError);
-    return stored ?? DEFAULT_PREFERENCES;
+    return preferencesSchema.safeParse(stored).data ?? DEFAULT_PREFERENCES;
 }
 
 export function getVaultPreferences(db) {
@@ -27,7 +34,10 @@ export function refreshLocale(core) {
 
 /** Saves `language` or `autoLockMin`. The Vault row is authoritative, and applies at once. */
 export async function savePreferences(core, changes) {
-    const preferences = { ...core.preferenceStore.getState(), ...changes };
+    const preferences = parseInput(preferencesSchema, {
+        ...core.preferenceStore.getState(),
+        ...changes,
+    });
     commitWrite(core, [TOPICS.preferences], () => {
         core.db.run('UPDATE Vault SET language = ?, autoLockMin = ?', [
             preferences.language,
