@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { commitWrite, TOPICS } from '../database/commit_write';
+import { vacuumDatabase } from '../database/vacuum';
 import { CoreError } from '../errors';
 import { deleteNoteRow } from '../notes/notes';
 import { normalizeForSearch } from '../text';
@@ -92,4 +93,5 @@ export function deleteAccount(core, accountId) {
         deleteDraftRow(core, accountId);
         core.db.run('DELETE FROM Account WHERE id = ?', [accountId]);
     });
+    vacuumDatabase(core);
 }

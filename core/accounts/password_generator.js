@@ -24,8 +24,13 @@ function drawCharacters(crypto, alphabet, length) {
 
 /** Draws uniformly from the passwords that contain every enabled character class. */
 export function generatePassword(crypto, { length, hasNumbers, hasSymbols }) {
-    if (length < MIN_GENERATED_LENGTH) {
-        throw new RangeError(`length must be at least ${MIN_GENERATED_LENGTH}, got ${length}`);
+    if (
+        !Number.isInteger(length) ||
+        length < MIN_GENERATED_LENGTH ||
+        length > MAX_GENERATED_LENGTH
+    ) {
+        const range = `${MIN_GENERATED_LENGTH} to ${MAX_GENERATED_LENGTH}`;
+        throw new RangeError(`length must be an integer from ${range}, got ${length}`);
     }
     const classes = [LOWERCASE, UPPERCASE, hasNumbers && NUMBERS, hasSymbols && SYMBOLS].filter(
         Boolean,

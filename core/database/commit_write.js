@@ -24,9 +24,10 @@ function recordChangeSinceBackup(core) {
 
 /**
  * Runs `task` in one transaction, then emits `topics` on `core.changes`. On any failure it rolls
- * back, and throws the task's CoreError or `writeFailed`.
+ * back, and throws the task's CoreError or `writeFailed`. `onCommit` updates in-memory state that
+ * must match the committed rows before any subscriber runs.
  */
-export function commitWrite(core, topics, task) {
+export function commitWrite(core, topics, task, { onCommit } = {}) {
     try {
         core.db.runTransaction(() => {
             task();
@@ -39,6 +40,7 @@ export function commitWrite(core, topics, task) {
             ? cause
             : new CoreError('writeFailed', `Failed to write [${topics.join(', ')}]`, { cause });
     }
+    onCommit?.();
     core.changes.emit(topics);
 }
 

@@ -1,4 +1,5 @@
 import { commitWrite, TOPICS } from '../database/commit_write';
+import { vacuumDatabase } from '../database/vacuum';
 import { CoreError } from '../errors';
 import { parseInput } from '../validation';
 import { createKeyMaterial } from './keys';
@@ -10,7 +11,7 @@ import {
     writeSecretColumns,
 } from './secrets';
 import { getLockCount, replaceKey } from './session';
-import { isVaultKey, verifyMasterPassword } from './unlock';
+import { deriveCandidateKey, isVaultKey, verifyCandidateKey } from './unlock';
 import { newMasterPasswordSchema } from './vault';
 
 function decryptForReencryption(core, key, owner, secret) {
@@ -40,18 +41,16 @@ function reencryptSecrets(core, oldKey, newKey) {
     }
 }
 
-function commitKeyChange(core, oldKey, { key, kdfSalt, kdfIterations, verifier }) {
+function writeKeyChange(core, oldKey, { key, kdfSalt, kdfIterations, verifier }) {
     if (!isVaultKey(core, oldKey)) {
         throw new CoreError('wrongPassword', 'The vault was replaced during key derivation');
     }
-    commitWrite(core, [TOPICS.accounts, TOPICS.drafts], () => {
-        reencryptSecrets(core, oldKey, key);
-        core.db.run('UPDATE Vault SET kdfSalt = ?, kdfIterations = ?, verifier = ?', [
-            kdfSalt,
-            kdfIterations,
-            verifier,
-        ]);
-    });
+    reencryptSecrets(core, oldKey, key);
+    core.db.run('UPDATE Vault SET kdfSalt = ?, kdfIterations = ?, verifier = ?', [
+        kdfSalt,
+        kdfIterations,
+        verifier,
+    ]);
 }
 
 /**
@@ -61,12 +60,22 @@ function commitKeyChange(core, oldKey, { key, kdfSalt, kdfIterations, verifier }
 export async function changeMasterPassword(core, { currentPassword, ...input }) {
     const { password } = parseInput(newMasterPasswordSchema, input);
     const lockCount = getLockCount(core);
-    const oldKey = await verifyMasterPassword(core, currentPassword);
+    const oldKey = await deriveCandidateKey(core, currentPassword);
+    let keyMaterial;
     try {
-        const keyMaterial = await createKeyMaterial(core.crypto, password);
-        commitKeyChange(core, oldKey, keyMaterial);
-        replaceKey(core, keyMaterial.key, lockCount);
+        verifyCandidateKey(core, oldKey);
+        keyMaterial = await createKeyMaterial(core.crypto, password);
+        commitWrite(
+            core,
+            [TOPICS.accounts, TOPICS.drafts],
+            () => writeKeyChange(core, oldKey, keyMaterial),
+            { onCommit: () => replaceKey(core, keyMaterial.key, lockCount) },
+        );
+    } catch (error) {
+        keyMaterial?.key.fill(0);
+        throw error;
     } finally {
         oldKey.fill(0);
     }
+    vacuumDatabase(core);
 }

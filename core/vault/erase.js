@@ -1,4 +1,5 @@
 import { commitWrite, TOPICS } from '../database/commit_write';
+import { vacuumDatabase } from '../database/vacuum';
 import { deleteSettingRow } from '../settings/setting_rows';
 import { reloadLockout } from './lockout';
 import { lockVault } from './session';
@@ -12,6 +13,7 @@ export function deleteVaultRows(core) {
         core.db.run(`DELETE FROM ${table}`);
     }
     deleteSettingRow(core, 'lockout');
+    deleteSettingRow(core, 'repeatsComputedAt');
 }
 
 /** Returns the app to first run. Needs no key, since it serves a forgotten password. */
@@ -22,4 +24,5 @@ export function eraseVault(core) {
         BACKUP_SETTINGS.forEach((name) => deleteSettingRow(core, name));
     });
     reloadLockout(core);
+    vacuumDatabase(core);
 }

@@ -1,4 +1,5 @@
 import { TOPICS, tryCommitWrite } from '../database/commit_write';
+import { CoreError } from '../errors';
 import { getSetting, writeSettingRow } from '../settings/setting_rows';
 
 export const LOCKOUT_MS = 30_000;
@@ -24,11 +25,23 @@ export function getLockoutRemainingMs(core) {
     return Math.max(0, LOCKOUT_MS - waitedMs);
 }
 
+/** Throws `lockedOut`. */
+export function assertNotLockedOut(core) {
+    const remainingMs = getLockoutRemainingMs(core);
+    if (remainingMs > 0) {
+        throw new CoreError('lockedOut', `Password attempts are disabled for ${remainingMs} ms`);
+    }
+}
+
 export function getRemainingAttemptCount(core) {
     return MAX_FAILED_ATTEMPTS - core.lockoutStore.getState().failedAttemptCount;
 }
 
+/** An attempt that ends during a lockout is not counted, since that would end the lockout. */
 export function recordFailedAttempt(core) {
+    if (getLockoutRemainingMs(core) > 0) {
+        return;
+    }
     const failedAttemptCount = core.lockoutStore.getState().failedAttemptCount + 1;
     saveLockout(
         core,
