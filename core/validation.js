@@ -13,6 +13,12 @@ export const MAX_LENGTHS = {
     todoText: 200,
 };
 
+/** Epoch milliseconds in the years that a backup can hold. */
+export const instantSchema = z
+    .int()
+    .min(Date.parse('0001-01-01T00:00:00.000Z'))
+    .max(Date.parse('9999-12-31T23:59:59.999Z'));
+
 const LONE_SURROGATE = /\p{Cs}/u;
 
 function createTextSchema(maxLength) {

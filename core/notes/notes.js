@@ -2,9 +2,18 @@ import { z } from 'zod';
 
 import { listAccountsByIds } from '../accounts/account_lists';
 import { commitWrite, TOPICS } from '../database/commit_write';
-import { getNextOccurrence, REPEATS } from '../reminders/recurrence';
+import { vacuumDatabase } from '../database/vacuum';
+import { REPEATS } from '../reminders/recurrence';
+import { computeNextRemindAt } from '../reminders/remind_time';
+import { isValidTimeZone } from '../reminders/time_zone';
 import { normalizeForSearch } from '../text';
-import { createNameSchema, createSecretSchema, MAX_LENGTHS, parseInput } from '../validation';
+import {
+    createNameSchema,
+    createSecretSchema,
+    instantSchema,
+    MAX_LENGTHS,
+    parseInput,
+} from '../validation';
 import { deleteDraftRow } from '../vault/drafts';
 import { encryptSecret, readSecret, writeSecretColumns } from '../vault/secrets';
 import { requireKey } from '../vault/session';
@@ -24,8 +33,8 @@ const noteSchema = z
         name: createNameSchema(MAX_LENGTHS.noteName),
         content: createSecretSchema(MAX_LENGTHS.noteContent).optional(),
         color: z.enum(NOTE_COLORS).nullable().default(null),
-        noteTime: z.int().nullable().default(null),
-        timeZone: z.string().nullable().default(null),
+        noteTime: instantSchema.nullable().default(null),
+        timeZone: z.string().refine(isValidTimeZone).nullable().default(null),
         remind: z.boolean().default(false),
         repeat: z.enum(REPEATS).default('none'),
         accountIds: z
@@ -63,7 +72,7 @@ function upsertNoteRow(core, note) {
     const { id, name, color, noteTime, remind, repeat } = note;
     const now = core.clock.getNow();
     const timeZone = noteTime === null ? null : (note.timeZone ?? core.locale.getTimeZone());
-    const nextRemindAt = remind ? getNextOccurrence({ noteTime, repeat, timeZone }, now) : null;
+    const nextRemindAt = computeNextRemindAt(core, { ...note, timeZone });
     const schedule = [noteTime, timeZone, Number(remind), repeat, nextRemindAt];
     core.db.run(
         `INSERT INTO Note (id, name, searchName, color,
@@ -106,4 +115,5 @@ export function deleteNoteRow(core, noteId) {
 export function deleteNote(core, noteId) {
     requireKey(core);
     commitWrite(core, [TOPICS.notes], () => deleteNoteRow(core, noteId));
+    vacuumDatabase(core);
 }

@@ -1,7 +1,7 @@
 import { getTranslator } from '../../locales/i18n';
 import { subscribeToTopics, TOPICS, tryCommitWrite } from '../database/commit_write';
 import { getNote } from '../notes/notes';
-import { HOUR_MS } from './durations';
+import { HOUR_MS, SECOND_MS } from './durations';
 import { getNotificationId, parseNotificationId } from './notification_id';
 import { planNotifications } from './notification_plan';
 import { getNextOccurrence } from './recurrence';
@@ -9,6 +9,8 @@ import { advanceRepeats, listDueRepeats } from './reminders';
 
 // iOS keeps 64 pending notifications and silently drops the rest.
 const CAPACITY = 60;
+// Android drops a pending notification that is replaced just after its time.
+const MIN_RESCHEDULE_LEAD_MS = 5 * SECOND_MS;
 
 function listPlannableNotes(core, now) {
     const upcomingNotes = core.db.getAll(
@@ -16,8 +18,9 @@ function listPlannableNotes(core, now) {
          ORDER BY nextRemindAt LIMIT ?`,
         [now, CAPACITY + 1],
     );
-    // A repeat is still due here only if advancing it failed, as on a full disk.
-    return [...upcomingNotes, ...listDueRepeats(core, now)];
+    // A repeat can still be due here, as when advancing it failed on a full disk.
+    const notes = [...upcomingNotes, ...listDueRepeats(core, now)];
+    return [...new Map(notes.map((note) => [note.id, note])).values()];
 }
 
 function listPlannedNotifications(core, now, t) {
@@ -87,6 +90,16 @@ async function scheduleNotification(core, { noteId, title, fireAt }) {
     }
 }
 
+// Listed ids are scheduled too: after an Android force stop they are listed but never fire.
+function scheduleNotifications(core, notifications, scheduledIds) {
+    const minRescheduleAt = core.clock.getNow() + MIN_RESCHEDULE_LEAD_MS;
+    return settleAll(
+        notifications
+            .filter(({ id, fireAt }) => fireAt >= minRescheduleAt || !scheduledIds.includes(id))
+            .map((entry) => scheduleNotification(core, entry)),
+    );
+}
+
 async function applyPlan(core) {
     const { scheduler } = core;
     const t = getTranslator(core.localeStore.getState().language);
@@ -98,7 +111,6 @@ async function applyPlan(core) {
     const scheduledIds = await scheduler.listScheduledIds();
 
     const now = core.clock.getNow();
-    advanceRepeats(core, now);
     const notifications = listPlannedNotifications(core, now, t);
     storeNextNotificationIds(core, notifications);
     const plannedIds = new Set(notifications.map((entry) => entry.id));
@@ -106,15 +118,18 @@ async function applyPlan(core) {
         (id) => !plannedIds.has(id) && !isAwaitingDelivery(core, id, now),
     );
 
-    await settleAll(obsoleteIds.map((id) => scheduler.cancel(id)));
-    // Listed ids are scheduled too: after an Android force stop they are listed but never fire.
-    await settleAll(notifications.map((entry) => scheduleNotification(core, entry)));
+    try {
+        await settleAll(obsoleteIds.map((id) => scheduler.cancel(id)));
+    } finally {
+        await scheduleNotifications(core, notifications, scheduledIds);
+    }
 }
 
 /** Makes the pending notifications match the notes. A failure sets `hasFailed`, never rejects. */
 export function reconcileNotifications(core) {
     return core.notificationQueue.enqueue(async () => {
         try {
+            advanceRepeats(core, core.clock.getNow());
             await applyPlan(core);
             core.notificationStore.setState({ hasFailed: false });
         } catch (error) {

@@ -12,12 +12,13 @@ export function startTicker(core, onTick) {
 
     function handleTick() {
         const now = core.clock.getNow();
-        if (hasReminderDueBetween(core, previousNow, now)) {
+        if (now < previousNow || hasReminderDueBetween(core, previousNow, now)) {
             reconcileNotifications(core);
         }
         previousNow = now;
-        onTick(now);
+        // The timer starts first, so that `onTick` can stop the ticker.
         cancelTimer = core.clock.startTimer(handleTick, SECOND_MS - (now % SECOND_MS));
+        onTick(now);
     }
 
     advanceRepeats(core, previousNow);

@@ -7,6 +7,7 @@ const DEFAULT_SETTINGS = {
     lastBackupAt: null,
     lockout: { failedAttemptCount: 0, startedAtElapsedMs: null },
     pendingWidgetPin: null,
+    repeatsComputedAt: null,
     sortLanguage: 'en',
 };
 
