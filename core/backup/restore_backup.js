@@ -1,0 +1,64 @@
+import { commitWrite, TOPICS } from '../database/commit_write';
+import { CoreError } from '../errors';
+import { applyPreferences, getVaultPreferences } from '../settings/preferences';
+import { deleteVaultRows } from '../vault/erase';
+import { getLockoutRemainingMs, recordFailedAttempt, reloadLockout } from '../vault/lockout';
+import { getLockCount, replaceKey } from '../vault/session';
+import { countRecords, writeBackupStatus } from './backup_status';
+import { decryptBackup } from './decrypt_backup';
+import { importTables } from './import_tables';
+
+export const RESTORE_STAGES = ['derivingKey', 'decrypting', 'replacing'];
+
+/** Each master password gets a new salt, so such a backup has this vault's current password. */
+export function hasCurrentSalt(core, backup) {
+    return core.db.getFirst('SELECT 1 FROM Vault WHERE kdfSalt = ?', [backup.kdfSalt]) !== null;
+}
+
+async function decryptUnderLockout(core, request) {
+    const remainingMs = getLockoutRemainingMs(core);
+    if (remainingMs > 0) {
+        throw new CoreError('lockedOut', `Password attempts are disabled for ${remainingMs} ms`);
+    }
+    try {
+        return await decryptBackup(core.crypto, request);
+    } catch (error) {
+        if (error.code === 'wrongPassword') {
+            recordFailedAttempt(core);
+        }
+        throw error;
+    }
+}
+
+/** Replaces the vault with validated `tables` in one transaction. Throws `writeFailed`. */
+export function commitRestore(core, { tables, exportedAt }) {
+    commitWrite(core, [TOPICS.vault], () => {
+        deleteVaultRows(core);
+        importTables(core, tables);
+        writeBackupStatus(core, { exportedAt, firstChangeAt: null });
+    });
+    reloadLockout(core);
+}
+
+/**
+ * Replaces all data and returns the new `countRecords`. `request` is `{ backup, password,
+ * onStage? }`, where `backup` comes from `pickBackup` and `onStage` is awaited before each of
+ * RESTORE_STAGES. Throws `lockedOut`, `writeFailed`, or as `decryptBackup`, with the data unchanged.
+ */
+export async function restoreBackup(core, request) {
+    const { backup, onStage } = request;
+    const lockCount = getLockCount(core);
+    const { key, tables } = hasCurrentSalt(core, backup)
+        ? await decryptUnderLockout(core, request)
+        : await decryptBackup(core.crypto, request);
+    try {
+        await onStage?.('replacing');
+        commitRestore(core, { tables, exportedAt: backup.exportedAt });
+    } catch (error) {
+        key.fill(0);
+        throw error;
+    }
+    replaceKey(core, key, lockCount);
+    await applyPreferences(core, getVaultPreferences(core.db));
+    return countRecords(core);
+}
