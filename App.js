@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppShell } from './navigation/app_shell';
 import { VaultRoot } from './navigation/vault_root';
+import { RecoveryCoreProvider } from './pages/backup/recovery_core_provider';
 import { DatabaseFailureScreen } from './pages/failure/database_failure_screen';
 import { CoreContext } from './state/core_context';
 import { useStartup } from './state/use_startup';
@@ -22,13 +23,19 @@ export default function App({ adapters }) {
                         </CoreContext>
                     )}
                     {startup?.error && (
-                        <AppShell
-                            locale={startup.locale}
-                            appearance="system"
-                            onError={adapters.crashReports.recordError}
-                        >
-                            <DatabaseFailureScreen error={startup.error} onRetry={retryStartup} />
-                        </AppShell>
+                        <RecoveryCoreProvider adapters={adapters}>
+                            <AppShell
+                                locale={startup.locale}
+                                appearance="system"
+                                onError={adapters.crashReports.recordError}
+                            >
+                                <DatabaseFailureScreen
+                                    adapters={adapters}
+                                    error={startup.error}
+                                    onRetry={retryStartup}
+                                />
+                            </AppShell>
+                        </RecoveryCoreProvider>
                     )}
                 </KeyboardProvider>
             </SafeAreaProvider>

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty_state';
+import { useStartBackup } from '../backup/use_start_backup';
 
 export function PasswordChangedState() {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const startBackup = useStartBackup();
 
     return (
         <EmptyState
@@ -14,6 +16,7 @@ export function PasswordChangedState() {
             title={t('settings.changePassword.doneTitle')}
             message={t('settings.changePassword.doneMessage')}
         >
+            <Button icon="tray-arrow-up" label={t('backup.backUpNow')} onPress={startBackup} />
             <Button variant="text" label={t('common.done')} onPress={() => navigation.goBack()} />
         </EmptyState>
     );

@@ -8,6 +8,7 @@ import { TabHeader } from '../../components/tab_header';
 import { version } from '../../package.json';
 import { useCore } from '../../state/core_context';
 import { sizes, spacing } from '../../theme/tokens';
+import { DataSection } from '../backup/data_section';
 import { LockButton } from '../unlock/lock_button';
 import { AppSection } from './app_section';
 import { PrivacySection } from './privacy_section';
@@ -25,6 +26,7 @@ export function SettingsScreen() {
             <ScrollView contentContainerStyle={styles.content}>
                 <View style={styles.sections}>
                     <SecuritySection />
+                    <DataSection />
                     <AppSection />
                     {crashReports.isAvailable && <PrivacySection />}
                 </View>

@@ -16,6 +16,7 @@ import { createVault } from '../../core/vault/vault';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
 import { useCore } from '../../state/core_context';
 import { useLocale } from '../../state/locale_context';
+import { useOpenFlow } from '../../state/ui_context';
 import { useAction, useRunCommand } from '../../state/use_action';
 import { sizes, spacing } from '../../theme/tokens';
 import { NewPasswordFields } from './new_password_fields';
@@ -25,6 +26,7 @@ const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => 
 export function SetupScreen() {
     const { t } = useTranslation();
     const core = useCore();
+    const openFlow = useOpenFlow();
     const runCommand = useRunCommand();
     const { language } = useLocale();
     const [form, setForm] = useState({ password: '', confirmation: '' });
@@ -61,6 +63,12 @@ export function SetupScreen() {
                 <ErrorBanner message={create.errorMessage} />
                 <View style={styles.actions}>
                     <Button label={t('setup.create')} isBusy={create.isBusy} onPress={create.run} />
+                    <Button
+                        variant="text"
+                        label={t('backup.restore.title')}
+                        isDisabled={create.isBusy}
+                        onPress={() => openFlow('restore')}
+                    />
                 </View>
             </FormScrollView>
         </Screen>

@@ -1,0 +1,16 @@
+import { useState } from 'react';
+
+// Two frames at 60 Hz.
+const PAINT_DELAY_MS = 32;
+
+/** The stage of a long task. `onStage` resolves once it is drawn, before the work blocks rendering. */
+export function useStage(stages) {
+    const [stage, setStage] = useState(stages[0]);
+
+    function onStage(nextStage) {
+        setStage(nextStage);
+        return new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
+    }
+
+    return { stage, onStage };
+}
