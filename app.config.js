@@ -1,6 +1,7 @@
 const { version } = require('./package.json');
 const blockedPermissions = require('./plugins/blocked_permissions');
 const { FIREBASE_FILES, hasFirebaseFiles } = require('./plugins/firebase_files');
+const listWidgetPlugins = require('./plugins/widget_plugins');
 
 const APP_ID = 'com.hushbell.app';
 const PRIMARY_COLOR = '#2563EB';
@@ -82,6 +83,7 @@ module.exports = {
         ['expo-font', { android: { fonts: FONT_FAMILIES }, ios: { fonts: FONT_PATHS } }],
         '@react-native-vector-icons/material-design-icons',
         'react-native-quick-crypto',
+        ...listWidgetPlugins(APP_ID),
         ...(hasFirebase ? FIREBASE_PLUGINS : []),
     ],
 };

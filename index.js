@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
 import App from './App';
 import { createPhoneAdapters } from './adapters';
+import { createWidgetTaskHandler } from './widgets/android/task_handler';
 
 const adapters = createPhoneAdapters();
 
@@ -10,3 +12,4 @@ function PhoneApp() {
 }
 
 registerRootComponent(PhoneApp);
+registerWidgetTaskHandler(createWidgetTaskHandler(adapters));

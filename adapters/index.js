@@ -13,8 +13,11 @@ import * as Sharing from 'expo-sharing';
 import * as SplashScreen from 'expo-splash-screen';
 import * as SQLite from 'expo-sqlite';
 import { AppState, Linking, Platform } from 'react-native';
+import * as AndroidWidget from 'react-native-android-widget';
 import QuickCrypto from 'react-native-quick-crypto';
 
+import { renderCard } from '../widgets/android/render_card';
+import { createAndroidWidgetsAdapter } from './android_widgets';
 import { createAppStateAdapter } from './app_state';
 import { createAndroidClipboardAdapter, createIosClipboardAdapter } from './clipboard';
 import { createClockAdapter } from './clock';
@@ -24,6 +27,7 @@ import { createDatabaseAdapter } from './database';
 import { createAndroidDatePicker, createIosDatePicker } from './date_picker';
 import { createFilesAdapter } from './files';
 import { createHapticsAdapter } from './haptics';
+import { createIosWidgetsAdapter } from './ios_widgets';
 import { createLinksAdapter } from './links';
 import { createLocaleAdapter } from './locale';
 import { createPreferencesAdapter } from './preferences';
@@ -38,6 +42,13 @@ function loadCrashReports() {
     // Not a top-level import, because a build without Firebase lacks its native modules.
     const Crashlytics = require('@react-native-firebase/crashlytics');
     return createCrashReportsAdapter({ Crashlytics, ErrorUtils });
+}
+
+function loadIosWidgets(nativeModule) {
+    // Not top-level imports, because Android has no SwiftUI views.
+    const ExpoWidgets = require('expo-widgets');
+    const { CardLayout } = require('../widgets/ios/card_layout');
+    return createIosWidgetsAdapter({ ExpoWidgets, nativeModule, layout: CardLayout });
 }
 
 /** Call once per JavaScript runtime: the adapters own the connection and the global handlers. */
@@ -59,6 +70,9 @@ export function createPhoneAdapters() {
             ? createIosClipboardAdapter(nativeModule)
             : createAndroidClipboardAdapter({ Clipboard, nativeModule, appState, clock }),
         files: createFilesAdapter({ FileSystem, Sharing, DocumentPicker, platform }),
+        widgets: isIos
+            ? loadIosWidgets(nativeModule)
+            : createAndroidWidgetsAdapter({ AndroidWidget, nativeModule, renderCard }),
         crashReports,
         clock,
         locale: createLocaleAdapter(Localization),

@@ -37,5 +37,6 @@ export async function openCore(adapters) {
             hasFailed: false,
         })),
         notificationQueue: createCoalescingQueue(),
+        widgetQueue: createCoalescingQueue(),
     };
 }

@@ -4,6 +4,7 @@ import { startNotifications } from './reminders/notifications';
 import { refreshLocale } from './settings/preferences';
 import { getSetting } from './settings/setting_rows';
 import { startAutoLock } from './vault/auto_lock';
+import { startWidgets } from './widgets/refresh';
 
 const startups = new WeakMap();
 
@@ -16,6 +17,7 @@ export function startServices(core) {
         core.resumes.subscribe(() => refreshLocale(core)),
         core.localeStore.subscribe(() => syncAccountOrder(core)),
         ...startNotifications(core),
+        ...startWidgets(core),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -6,6 +6,7 @@ const CONFIG = {
     screens: {
         Tabs: { screens: { Reminders: 'reminders', Todos: 'todos' } },
         NoteEdit: 'notes/:noteId',
+        WidgetChooser: 'widgets/:widgetId',
     },
 };
 

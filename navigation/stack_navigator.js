@@ -7,6 +7,8 @@ import { AccountEditScreen } from '../pages/accounts/account_edit_screen';
 import { GroupsScreen } from '../pages/groups/groups_screen';
 import { NoteEditScreen } from '../pages/notes/note_edit_screen';
 import { ChangePasswordScreen } from '../pages/settings/change_password_screen';
+import { WidgetChooserScreen } from '../pages/widgets/widget_chooser_screen';
+import { WidgetHelpScreen } from '../pages/widgets/widget_help_screen';
 import { renderWithTicks } from '../state/tick_context';
 import { durations } from '../theme/tokens';
 import { TabNavigator } from './tab_navigator';
@@ -20,6 +22,7 @@ const TRANSITION = {
 
 // A link to another note then opens above an editor, instead of replacing its params.
 const getNoteRouteId = ({ params }) => params.noteId ?? 'new';
+const getWidgetRouteId = ({ params }) => params.widgetId;
 
 export function StackNavigator() {
     const isMotionReduced = useReducedMotion();
@@ -47,6 +50,13 @@ export function StackNavigator() {
             />
             <Stack.Screen name="Groups" component={GroupsScreen} />
             <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+            <Stack.Screen name="WidgetHelp" component={WidgetHelpScreen} />
+            <Stack.Screen
+                name="WidgetChooser"
+                component={WidgetChooserScreen}
+                getId={getWidgetRouteId}
+                layout={renderWithTicks}
+            />
         </Stack.Navigator>
     );
 }

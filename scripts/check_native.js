@@ -6,11 +6,19 @@ import { parseArgs } from 'node:util';
 import { ANDROID_CHECKS } from './native_checks/android';
 import { exportBundles, prebuildProject } from './native_checks/build';
 import { BUNDLE_CHECKS } from './native_checks/bundle';
+import { FONT_CHECKS } from './native_checks/fonts';
 import { IOS_CHECKS } from './native_checks/ios';
 import { LINKING_CHECKS } from './native_checks/linking';
+import { WIDGET_CHECKS } from './native_checks/widgets';
 
 // Each maps a description to a function that asserts on the result of `prebuildProject`.
-const PROJECT_CHECKS = { ...ANDROID_CHECKS, ...IOS_CHECKS, ...LINKING_CHECKS };
+const PROJECT_CHECKS = {
+    ...ANDROID_CHECKS,
+    ...IOS_CHECKS,
+    ...LINKING_CHECKS,
+    ...FONT_CHECKS,
+    ...WIDGET_CHECKS,
+};
 
 async function runChecks(title, checks, subject) {
     console.log(`\n${title}`);

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { findChromiumPath } from './chromium_path';
+import { renderWidgetPreviews } from './widget_previews';
 
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../assets');
 const LOGO_SIZE = 96;
@@ -46,6 +47,7 @@ async function generateIcons() {
         for (const icon of ICONS) {
             await renderIcon(page, icon);
         }
+        await renderWidgetPreviews(page, ASSETS_DIRECTORY);
     } finally {
         await browser.close();
     }

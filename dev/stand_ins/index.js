@@ -12,6 +12,7 @@ import { createBrowserCrypto } from './crypto';
 import { BrowserDatePicker } from './date_picker';
 import { createBrowserFiles } from './files';
 import { createBrowserScheduler } from './scheduler';
+import { createBrowserWidgets } from './widgets';
 
 const nativeModule = {
     copySensitiveText: (text) => Clipboard.setStringAsync(text),
@@ -32,6 +33,7 @@ export function createBrowserAdapters({ database }) {
         links: { getInitialUrl: async () => query.get('link'), subscribe: () => () => {} },
         clipboard: createAndroidClipboardAdapter({ Clipboard, nativeModule, appState, clock }),
         files: createBrowserFiles(),
+        widgets: createBrowserWidgets(query.get('widgets') === 'android' ? 'android' : 'ios'),
         crashReports: { isAvailable: true, start() {}, async setEnabled() {}, recordError() {} },
         clock,
         locale: createLocaleAdapter(Localization),

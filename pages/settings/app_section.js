@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Card } from '../../components/card';
 import { Divider } from '../../components/divider';
+import { NavigationRow } from '../../components/navigation_row';
 import { SectionLabel } from '../../components/section_label';
 import { LANGUAGE_PREFERENCES } from '../../core/settings/language';
 import { savePreferences } from '../../core/settings/preferences';
@@ -16,6 +18,7 @@ import { ChoiceRow } from './choice_row';
 export function AppSection() {
     const { t } = useTranslation();
     const core = useCore();
+    const navigation = useNavigation();
     const preferences = useStore(core.preferenceStore);
     const appearance = useSetting('appearance');
 
@@ -41,6 +44,12 @@ export function AppSection() {
                     getChoiceLabel={(choice) => t(`settings.choices.${choice}`)}
                     value={appearance}
                     onSave={(choice) => saveSetting(core, 'appearance', choice)}
+                />
+                <Divider />
+                <NavigationRow
+                    icon="widgets-outline"
+                    label={t('widgets.help.title')}
+                    onPress={() => navigation.navigate('WidgetHelp')}
                 />
             </Card>
         </>

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 const { getMainActivityOrThrow, getMainApplicationMetaDataValue, getMainApplicationOrThrow } =
     AndroidConfig.Manifest;
 
-const RESOURCE_DIRECTORY = 'android/app/src/main/res';
+export const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 
 export function readManifest(project, sourceSet = 'main') {
     return XML.parseXMLAsync(project.readText(`android/app/src/${sourceSet}/AndroidManifest.xml`));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 const APP_DIRECTORY = 'ios/Hushbell';
 
-function readInfoPlistArray(project, key) {
+export function readInfoPlistArray(project, key) {
     const infoPlist = project.readText(`${APP_DIRECTORY}/Info.plist`);
     const [array] = infoPlist.match(new RegExp(`<key>${key}</key>.*?</array>`, 's'));
     return array.match(/(?<=<string>)[^<]+/g);

@@ -11,6 +11,7 @@ import { createFakeLocale } from './locale';
 import { createFakeNotifications } from './notifications';
 import { createFakePreferences } from './preferences';
 import { createFakeScheduler } from './scheduler';
+import { createFakeWidgets } from './widgets';
 
 /**
  * Every adapter, each with its test controls. Nothing here imports React Native or Jest, so a
@@ -37,6 +38,7 @@ export async function createFakeAdapters({
         links: createFakeLinks(Notifications),
         clipboard: createFakeClipboard({ platform, appState, clock }),
         files: createFakeFiles(platform),
+        widgets: createFakeWidgets({ platform, clock }),
         crashReports: createFakeCrashReports(),
         clock,
         locale: createFakeLocale({ languageTags, timeZone }),

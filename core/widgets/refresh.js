@@ -1,0 +1,28 @@
+import { subscribeToTopics, TOPICS } from '../database/commit_write';
+import { resolvePendingPin } from './pinning';
+import { readWidgetData } from './widget_data';
+
+const WIDGET_TOPICS = [TOPICS.notes, TOPICS.reminders, TOPICS.todos, TOPICS.vault, TOPICS.widgets];
+
+/** Makes every widget match the data. Never rejects. */
+export function refreshWidgets(core) {
+    return core.widgetQueue.enqueue(async () => {
+        try {
+            await resolvePendingPin(core);
+            await core.widgets.update(readWidgetData(core));
+        } catch (error) {
+            core.crashReports.recordError(error);
+        }
+    });
+}
+
+export function startWidgets(core) {
+    const refresh = () => refreshWidgets(core);
+    refresh();
+    return [
+        subscribeToTopics(core, WIDGET_TOPICS, refresh),
+        // Also on leaving the app, so that the home screen opens on a current countdown.
+        core.appState.subscribe(refresh),
+        core.localeStore.subscribe(refresh),
+    ];
+}

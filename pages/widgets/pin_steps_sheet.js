@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/banner';
+import { Button } from '../../components/button';
+import { Sheet } from '../../components/sheet';
+import { PIN_TIMEOUT_MINUTES } from '../../core/widgets/pinning';
+import { WidgetSteps } from './widget_steps';
+
+/** For an iOS `slotId`, or without one for an Android launcher that has no pin prompt. */
+export function PinStepsSheet({ note: { name }, slotId, onDismiss }) {
+    const { t } = useTranslation();
+    const message = slotId
+        ? t('widgets.add.pinned', { name, slot: t(`widgets.sources.${slotId}`) })
+        : t('widgets.add.manual', { name, minuteCount: PIN_TIMEOUT_MINUTES });
+
+    return (
+        <Sheet title={t('widgets.add.action')} onDismiss={onDismiss}>
+            <Banner tone="accent" icon="pin-outline" message={message} />
+            <WidgetSteps slotId={slotId} />
+            <Button label={t('common.done')} onPress={onDismiss} />
+        </Sheet>
+    );
+}
