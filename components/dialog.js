@@ -1,10 +1,10 @@
 import { ScrollView, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../theme/theme_context';
-import { durations, radii, spacing } from '../theme/tokens';
+import { radii, spacing } from '../theme/tokens';
 import { AppText } from './app_text';
+import { Fade } from './fade';
 import { Overlay } from './overlay';
 
 /** `children` are the dialog's fields and buttons, stacked. */
@@ -13,11 +13,7 @@ export function Dialog({ title, message, onDismiss, children }) {
     const insets = useSafeAreaInsets();
     return (
         <Overlay justifyContent="center" onDismiss={onDismiss}>
-            <Animated.View
-                entering={FadeIn.duration(durations.shortMs)}
-                exiting={FadeOut.duration(durations.shortMs)}
-                style={[styles.dialog, { marginBottom: insets.bottom + spacing.lg }]}
-            >
+            <Fade style={[styles.dialog, { marginBottom: insets.bottom + spacing.lg }]}>
                 <ScrollView
                     keyboardShouldPersistTaps="handled"
                     alwaysBounceVertical={false}
@@ -29,7 +25,7 @@ export function Dialog({ title, message, onDismiss, children }) {
                     <AppText color="textMuted">{message}</AppText>
                     <View style={styles.controls}>{children}</View>
                 </ScrollView>
-            </Animated.View>
+            </Fade>
         </Overlay>
     );
 }

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../theme/theme_context';
 import { durations, spacing } from '../theme/tokens';
+import { Fade } from './fade';
 import { useIsOverlayCovered } from './overlay_host';
+
+const EXIT = FadeOut.duration(durations.shortMs);
 
 /**
  * The modal layer of a sheet or a dialog; without `onDismiss` it cannot be closed. It uses a
@@ -48,19 +51,17 @@ export function Overlay({ justifyContent, onDismiss, children }) {
                 onAccessibilityEscape={onDismiss}
                 style={styles.overlay}
             >
-                <Animated.View
-                    entering={FadeIn.duration(durations.mediumMs)}
-                    exiting={FadeOut.duration(durations.shortMs)}
-                    style={[StyleSheet.absoluteFill, styles.scrim]}
-                >
-                    {onDismiss && (
-                        <Pressable
-                            role="button"
-                            aria-label={t('common.close')}
-                            onPress={onDismiss}
-                            style={styles.overlay}
-                        />
-                    )}
+                <Animated.View exiting={EXIT} style={StyleSheet.absoluteFill}>
+                    <Fade style={styles.scrim}>
+                        {onDismiss && (
+                            <Pressable
+                                role="button"
+                                aria-label={t('common.close')}
+                                onPress={onDismiss}
+                                style={styles.overlay}
+                            />
+                        )}
+                    </Fade>
                 </Animated.View>
                 <KeyboardAvoidingView
                     behavior="padding"
@@ -79,5 +80,5 @@ export function Overlay({ justifyContent, onDismiss, children }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
     overlay: { flex: 1, overflow: 'hidden' },
-    scrim: { backgroundColor: colors.scrim },
+    scrim: { flex: 1, backgroundColor: colors.scrim },
 }));

@@ -1,18 +1,13 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-    SlideInDown,
-    SlideOutDown,
-    useAnimatedStyle,
-    useSharedValue,
-    withTiming,
-} from 'react-native-reanimated';
+import Animated, { SlideOutDown, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../theme/theme_context';
 import { durations, radii, spacing } from '../theme/tokens';
 import { AppText } from './app_text';
 import { Overlay } from './overlay';
+import { useEntrance } from './use_entrance';
 
 const DISMISS_DISTANCE = 80;
 const HANDLE_WIDTH = 36;
@@ -21,24 +16,23 @@ const HANDLE_WIDTH = 36;
 export function SheetFrame({ title, subtitle, leading, trailing, isTall, onDismiss, children }) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const dragOffset = useSharedValue(0);
-    const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+    const offset = useEntrance(useWindowDimensions().height, 0);
+    const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
     const dragGesture = Gesture.Pan()
         .enabled(Boolean(onDismiss))
         .runOnJS(true)
-        .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+        .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
         .onEnd(({ translationY }) => {
             if (translationY > DISMISS_DISTANCE) {
                 onDismiss();
             }
-            dragOffset.set(withTiming(0, { duration: durations.shortMs }));
+            offset.set(withTiming(0, { duration: durations.shortMs }));
         });
 
     return (
         <Overlay justifyContent="flex-end" onDismiss={onDismiss}>
             <Animated.View
-                entering={SlideInDown.duration(durations.mediumMs)}
                 exiting={SlideOutDown.duration(durations.shortMs)}
                 style={[styles.frame, isTall && styles.tallFrame]}
             >
@@ -47,7 +41,7 @@ export function SheetFrame({ title, subtitle, leading, trailing, isTall, onDismi
                         styles.sheet,
                         isTall && styles.tallSheet,
                         { paddingBottom: insets.bottom },
-                        dragStyle,
+                        offsetStyle,
                     ]}
                 >
                     <GestureDetector gesture={dragGesture}>

@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createStylesHook } from '../theme/theme_context';
-import { opacities, radii, sizes, spacing } from '../theme/tokens';
+import { opacities, radii, sizes, spacing, typography } from '../theme/tokens';
 import { AppText } from './app_text';
 import { FieldError } from './field_error';
 import { Input } from './input';
@@ -13,6 +13,7 @@ export function TextField({ ref, label, error, isInvalid, preview, children, ...
     const inputRef = useRef(null);
     const [isFocused, setIsFocused] = useState(false);
     const isPreviewShown = Boolean(preview) && !isFocused;
+    const isLabelCentered = inputProps.value === '' && !isFocused;
     useImperativeHandle(ref, () => inputRef.current, []);
 
     return (
@@ -22,7 +23,7 @@ export function TextField({ ref, label, error, isInvalid, preview, children, ...
                     styles.box,
                     isFocused && styles.focused,
                     (error || isInvalid) && styles.invalid,
-                    inputProps.readOnly && styles.readOnly,
+                    inputProps.editable === false && styles.disabled,
                 ]}
             >
                 <Pressable
@@ -31,7 +32,12 @@ export function TextField({ ref, label, error, isInvalid, preview, children, ...
                     onPress={() => inputRef.current.focus()}
                     style={styles.content}
                 >
-                    <AppText aria-hidden={!isPreviewShown} variant="caption" color="textMuted">
+                    <AppText
+                        aria-hidden={!isPreviewShown}
+                        variant="caption"
+                        color="textMuted"
+                        style={[styles.label, isLabelCentered && styles.centeredLabel]}
+                    >
                         {label}
                     </AppText>
                     {isPreviewShown && preview}
@@ -66,7 +72,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     },
     focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
     invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
-    readOnly: { opacity: opacities.disabled },
-    content: { flex: 1, paddingVertical: spacing.sm },
+    disabled: { opacity: opacities.disabled },
+    content: { flex: 1, paddingVertical: spacing.xs + spacing.xxs },
+    // One line height fits both sizes, so the field does not resize when the label moves.
+    label: { lineHeight: typography.detail.lineHeight },
+    centeredLabel: {
+        fontSize: typography.body.fontSize,
+        transform: [{ translateY: typography.body.lineHeight / 2 }],
+    },
     hiddenInput: { position: 'absolute', width: '100%', opacity: 0 },
 }));

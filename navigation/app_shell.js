@@ -15,8 +15,10 @@ export function AppShell({ locale, appearance, onError, children }) {
                 <ThemedStatusBar />
                 <ErrorBoundary Fallback={RenderFailureScreen} onError={onError}>
                     <UiProvider>
-                        <OverlayHost>{children}</OverlayHost>
-                        <ToastHost />
+                        <OverlayHost>
+                            {children}
+                            <ToastHost />
+                        </OverlayHost>
                     </UiProvider>
                 </ErrorBoundary>
             </ThemeProvider>

@@ -14,7 +14,7 @@ const INPUT_STYLE = {
     border: '1px solid rgb(128 128 144 / 30%)',
     borderRadius: 14,
     background: 'rgb(128 128 144 / 12%)',
-    font: '500 18px Inter_500Medium, system-ui, sans-serif',
+    font: '500 18px Inter, system-ui, sans-serif',
 };
 
 export function BrowserDatePicker({ mode, value, timeZone, language, colorScheme, onChange }) {

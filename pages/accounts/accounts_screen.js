@@ -50,11 +50,13 @@ export function AccountsScreen({ navigation }) {
                     ) : (
                         <SearchResults query={deferredQuery} onClear={() => setQuery('')} />
                     )}
-                    <AddButton
-                        label={t('accounts.add')}
-                        bottomInset={isToastShown ? TOAST_CLEARANCE : 0}
-                        onPress={addAccount}
-                    />
+                    {query === '' && (
+                        <AddButton
+                            label={t('accounts.add')}
+                            bottomInset={isToastShown ? TOAST_CLEARANCE : 0}
+                            onPress={addAccount}
+                        />
+                    )}
                 </>
             )}
         </Screen>

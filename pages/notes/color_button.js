@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        minWidth: '30%',
+        flexBasis: '30%',
         minHeight: sizes.row,
         borderWidth: 2,
         borderRadius: radii.card,

@@ -57,6 +57,5 @@ const styles = StyleSheet.create({
         columnGap: spacing.sm,
         minHeight: sizes.touchTarget,
         marginHorizontal: spacing.gutter,
-        marginTop: spacing.sm,
     },
 });

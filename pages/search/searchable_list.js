@@ -32,7 +32,7 @@ export function SearchableList({ search, params, searchLabel, renderRow, emptySt
                     items={createSegmentItems('row', rows)}
                     renderers={{ row: renderItem }}
                     scrollResetKey={query}
-                    paddingTop={spacing.md}
+                    paddingTop={spacing.xs}
                     onEndReached={loadMore}
                 />
             )}

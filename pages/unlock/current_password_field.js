@@ -38,7 +38,7 @@ export function CurrentPasswordField({ failure, ...fieldProps }) {
                 <PasswordField
                     {...revealProps}
                     isInvalid={rejection !== null}
-                    readOnly={isLockedOut}
+                    editable={!isLockedOut}
                     {...fieldProps}
                 />
             </Shake>
