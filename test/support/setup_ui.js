@@ -1,3 +1,9 @@
+import { View } from 'react-native';
+
+import { sizes } from '../../theme/tokens';
+
+const SCREEN = { width: 390, height: 844 };
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
     require('react-native-keyboard-controller/jest'),
@@ -13,4 +19,10 @@ console.warn = (message, ...args) => {
     if (!String(message).startsWith('InteractionManager has been deprecated')) {
         printWarning(message, ...args);
     }
+};
+
+// Jest does no layout. With these sizes FlashList, whose cells have an `index`, renders only the
+// rows that a phone would.
+View.prototype.measureLayout = function measureLayout(relativeTo, onSuccess) {
+    onSuccess(0, 0, SCREEN.width, 'index' in this.props ? sizes.row : SCREEN.height);
 };
