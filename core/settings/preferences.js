@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { syncAccountOrder } from '../accounts/account_order';
 import { commitWrite, TOPICS } from '../database/commit_write';
 import { parseInput } from '../validation';
 import { LANGUAGE_PREFERENCES, resolveLocale } from './language';
@@ -24,12 +25,14 @@ export function getVaultPreferences(db) {
     return db.getFirst('SELECT language, autoLockMin FROM Vault');
 }
 
-/** Reads the device's language, zone and clock format again. */
+/** Reads the device's language, zone and clock format again, and sorts accounts to match. */
 export function refreshLocale(core) {
     const locale = resolveLocale(core.locale, core.preferenceStore.getState().language);
     if (!shallow(locale, core.localeStore.getState())) {
         core.localeStore.setState(locale);
     }
+    // Also with an unchanged locale, to retry a sort that could not be written.
+    syncAccountOrder(core);
 }
 
 /** Saves `language` or `autoLockMin`. The Vault row is authoritative, and applies at once. */

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { searchAccounts } from '../../../core/accounts/account_lists';
-import { syncAccountOrder } from '../../../core/accounts/account_order';
 import { saveAccount } from '../../../core/accounts/accounts';
 import { LANGUAGES } from '../../../core/settings/language';
 import { savePreferences } from '../../../core/settings/preferences';
@@ -57,13 +56,17 @@ test('sorts again at start after the device language changed', async () => {
     expect(listNames(core)).toEqual(NAMES_BY_PINYIN);
 });
 
-test('retries a sort whose write failed', async () => {
-    const core = await createTestVault({ languageTags: ['zh-CN'] });
+test('retries a sort whose write failed at the next resume', async () => {
+    const core = await startTestVault();
     addAccounts(core, NAMES_BY_STROKE_COUNT);
-    core.database.failWrite(3);
-    syncAccountOrder(core);
+    const run = jest.spyOn(core.db, 'run').mockImplementation(() => {
+        throw new Error('database or disk is full');
+    });
+    core.locale.setLanguageTags(['zh-CN']);
+    core.resumes.emit();
+    run.mockRestore();
 
-    syncAccountOrder(core);
+    core.resumes.emit();
 
     expect(listNames(core)).toEqual(NAMES_BY_PINYIN);
 });
