@@ -9,7 +9,6 @@ export function createFakeLauncher() {
     const launcher = {
         /** What was last drawn for each widget id. */
         drawings: new Map(),
-        drawCount: 0,
         /** The widget name of each pin request. A request adds no widget by itself. */
         pinRequests: [],
         isPinSupported: true,
@@ -31,7 +30,6 @@ export function createFakeLauncher() {
                 return [...widgets.values()].filter((widget) => widget.widgetName === widgetName);
             },
             drawWidgetById(drawing, widgetName, widgetId) {
-                launcher.drawCount += 1;
                 launcher.drawings.set(widgetId, drawing);
             },
             async requestPinWidget(widgetName) {
