@@ -25,6 +25,6 @@ export function DragHandle({ label, isDragging, onDragStart, ...props }) {
 }
 
 const styles = StyleSheet.create({
-    handle: { width: DRAG_HANDLE_WIDTH, cursor: 'pointer' },
+    handle: { width: DRAG_HANDLE_WIDTH, cursor: 'pointer', touchAction: 'none' },
     icon: { alignItems: 'center', justifyContent: 'center', height: sizes.optionRow },
 });

@@ -43,7 +43,12 @@ export function TodoList({ listRef, openCount, completedCount }) {
     }
 
     return (
-        <View ref={viewportRef} onLayout={editorScroll.scrollToFocusedEditor} style={styles.list}>
+        <View
+            ref={viewportRef}
+            onTouchEnd={cancelDrag}
+            onLayout={editorScroll.scrollToFocusedEditor}
+            style={styles.list}
+        >
             <DraggableFlatList
                 {...LIST_WINDOW_PROPS}
                 {...dragProps}
@@ -62,6 +67,7 @@ export function TodoList({ listRef, openCount, completedCount }) {
                 onScrollBeginDrag={handleScrollBeginDrag}
                 onScrollOffsetChange={editorScroll.setScrollOffset}
                 keyboardShouldPersistTaps="handled"
+                style={styles.scrollView}
                 containerStyle={styles.list}
                 contentContainerStyle={styles.content}
             />
@@ -71,5 +77,8 @@ export function TodoList({ listRef, openCount, completedCount }) {
 
 const styles = StyleSheet.create({
     list: { flex: 1 },
+    // Both lists need measureLayout to ignore the scroll offset. A browser includes the offset
+    // of a positioned or transformed scroll view.
+    scrollView: { position: 'static', transform: [] },
     content: { paddingHorizontal: spacing.gutter, paddingBottom: TOAST_CLEARANCE + spacing.lg },
 });

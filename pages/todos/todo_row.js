@@ -32,7 +32,10 @@ export const TodoRow = memo(function TodoRow({
     const [isSwiping, setIsSwiping] = useState(false);
 
     return (
-        <View collapsable={false} style={isDragging && styles.dragged}>
+        <View
+            collapsable={false}
+            style={isDragging && [styles.dragged, !isFirst && styles.dividerSpace]}
+        >
             <CardSegment
                 isFirst={isFirst || isDragging}
                 isLast={isLast || isDragging}
@@ -94,6 +97,8 @@ export const TodoRow = memo(function TodoRow({
 
 const useStyles = createStylesHook(({ colors }) => ({
     dragged: { borderRadius: radii.card, boxShadow: `0 4px 16px ${colors.shadow}` },
+    // A dragged row has no divider. The margin keeps its height, so the rows below do not shift.
+    dividerSpace: { marginTop: 1 },
     row: { flexDirection: 'row', backgroundColor: colors.surface },
     activeRow: { backgroundColor: colors.surfaceVariant },
     checkbox: {

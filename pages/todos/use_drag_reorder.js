@@ -20,8 +20,8 @@ export function useDragReorder(todos) {
     const [pressedId, setPressedId] = useState(null);
     const [remountCounts, setRemountCounts] = useState(new Map());
 
-    // The list resets its drag state only when its keys change, and a cell its translation only
-    // on a layout. A drag that leaves the order unchanged causes neither.
+    // A cell that stays mounted keeps its translation until after its next layout, which flickers.
+    // The list also resets its drag state only when its keys change.
     function remountRows(ids) {
         setRemountCounts(
             (counts) => new Map([...counts, ...ids.map((id) => [id, (counts.get(id) ?? 0) + 1])]),
@@ -35,21 +35,14 @@ export function useDragReorder(todos) {
 
     function handleDragEnd({ data, from, to }) {
         const ids = data.map((todo) => todo.id);
-        if (from === to) {
-            remountRows([ids[to]]);
-            return;
+        remountRows(ids.slice(Math.min(from, to), Math.max(from, to) + 1));
+        if (from !== to) {
+            // The write is synchronous, so the drop and the new order render together.
+            runCommand(() => moveTodo(core, ids[to], ids[to - 1] ?? null));
         }
-        // The write is synchronous, so the drop and the new order render together.
-        runCommand(() => {
-            try {
-                moveTodo(core, ids[to], ids[to - 1] ?? null);
-            } catch (error) {
-                remountRows(ids.slice(Math.min(from, to), Math.max(from, to) + 1));
-                throw error;
-            }
-        });
     }
 
+    /** Ends a drag whose touch the list did not see released. Otherwise it does nothing. */
     function cancelDrag() {
         if (pressedId !== null) {
             remountRows([pressedId]);
@@ -66,6 +59,8 @@ export function useDragReorder(todos) {
             })),
             keyExtractor: (todo) => todo.key,
             activationDistance: ACTIVATION_DISTANCES[pressedId === null ? 'idle' : 'pressed'],
+            // The scroll view's gesture handler, which a fast first move would otherwise activate.
+            enabled: pressedId === null,
             animationConfig: DRAG_SPRING,
             onDragBegin: handleDragBegin,
             onPlaceholderIndexChange: () => core.haptics.signalSelection(),
