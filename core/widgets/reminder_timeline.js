@@ -3,10 +3,10 @@ import { planNotifications } from '../reminders/notification_plan';
 import { createCountdownCard, createMessageCard } from './cards';
 import { NEXT_REMINDER_ID } from './widget_ids';
 
-/** Two weeks of a daily repeat, and the card that asks the owner to open the app. */
-export const TIMELINE_CAPACITY = 15;
+/** Eight occurrences, which cover a week of a daily repeat, and the `expired` card. */
+export const TIMELINE_CAPACITY = 9;
 
-// One occurrence and that card.
+// One occurrence and the `expired` card.
 const MIN_CAPACITY = 2;
 
 function createCountdownTimeline(data, notes, capacity) {

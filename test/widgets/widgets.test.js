@@ -45,17 +45,17 @@ describe('Reminder widget', () => {
         expect((await homeScreen.readWidget(widget)).localeIdentifier).toBe('zh_Hant');
     });
 
-    test('asks to open the app after 14 occurrences', async () => {
+    test('asks to open the app after 8 occurrences', async () => {
         const { homeScreen, widget } = await startWithRent({ repeat: 'daily' });
-        await homeScreen.advanceClock(widget, 14 * DAY_MS);
+        await homeScreen.advanceClock(widget, 8 * DAY_MS);
         expect((await homeScreen.readWidget(widget)).texts[0]).toBe('Open Hushbell');
     });
 
     test('renews an expired timeline when the app opens', async () => {
         const { homeScreen, core, widget } = await startWithRent({ repeat: 'daily' });
-        await homeScreen.advanceClock(widget, 14 * DAY_MS);
+        await homeScreen.advanceClock(widget, 8 * DAY_MS);
         core.appState.setState('active');
-        expect((await homeScreen.readWidget(widget)).texts).toContain('Fri, Jan 22 at 10:41 AM');
+        expect((await homeScreen.readWidget(widget)).texts).toContain('Sat, Jan 16 at 10:41 AM');
     });
 });
 
@@ -102,11 +102,11 @@ describe('Next reminder', () => {
         });
     });
 
-    test('stores 15 timeline entries for 100 reminders', async () => {
+    test('stores 9 timeline entries for 100 reminders', async () => {
         const { homeScreen } = await startWithNextReminderWidget(
             Array.from({ length: 100 }, (_, index) => ({ dueInMs: (index + 1) * HOUR_MS })),
         );
-        expect(homeScreen.system.timelines.get(WIDGET_NAMES.reminder)).toHaveLength(15);
+        expect(homeScreen.system.timelines.get(WIDGET_NAMES.reminder)).toHaveLength(9);
     });
 });
 
