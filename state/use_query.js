@@ -1,9 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useMemo, useState } from 'react';
 
+import { PAGE_SIZE } from '../core/database/paging';
 import { useCore } from './core_context';
-
-const PAGE_SIZE = 50;
 
 /** The number of writes so far. On a screen without focus it stays fixed until focus returns. */
 function useRevision() {
