@@ -20,7 +20,7 @@ module.exports = {
             displayName: 'core',
             setupFiles: [HERMES_SETUP],
             testEnvironment: 'node',
-            testMatch: ['<rootDir>/test/(core|locales)/**/*.test.js'],
+            testMatch: ['<rootDir>/test/(core|locales|theme)/**/*.test.js'],
         },
         createPlatformProject('ios', [
             '<rootDir>/test/(adapters|pages|widgets)/**/*.test.js',
