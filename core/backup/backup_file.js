@@ -7,13 +7,12 @@ const FORMAT_VERSION = 1;
 const BYTE_ORDER_MARK = /^\uFEFF/;
 const BASE64_CHUNK_LENGTH = 64 * 1024;
 const MAX_FILE_SIZE_MB = 128;
-
-export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
+const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
 
 const versionSchema = z.object({ formatVersion: z.int() });
 
 const fileSchema = z.object({
-    exportedAt: z.iso.datetime(),
+    exportedAt: z.iso.datetime({ offset: true }),
     kdfSalt: base64Schema,
     kdfIterations: kdfIterationsSchema,
     verifier: base64Schema,

@@ -5,11 +5,9 @@ import { getNotificationId, parseNotificationId } from '../reminders/notificatio
 import { REPEATS } from '../reminders/recurrence';
 import { LANGUAGE_PREFERENCES } from '../settings/language';
 import { AUTO_LOCK_MINUTES } from '../settings/preferences';
-import { createNameSchema, MAX_LENGTHS } from '../validation';
+import { createNameSchema, instantSchema, MAX_LENGTHS } from '../validation';
 
 const MAX_KDF_ITERATIONS = 2_000_000;
-const MIN_INSTANT = Date.parse('0001-01-01T00:00:00.000Z');
-const MAX_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
 
 export const kdfIterationsSchema = z.int().min(1).max(MAX_KDF_ITERATIONS);
 
@@ -25,7 +23,6 @@ const noteIdSchema = idSchema.refine(
     (id) => parseNotificationId(getNotificationId(id, 0)).noteId === id,
     'is reserved for the renewal notice',
 );
-const instantSchema = z.int().min(MIN_INSTANT).max(MAX_INSTANT);
 const flagSchema = z.literal([0, 1]);
 
 function isNextRemindAtConsistent({ remind, repeat, noteTime, nextRemindAt }) {

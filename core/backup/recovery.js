@@ -7,7 +7,7 @@ import { applyPreferences, AUTO_LOCK_MINUTES, getVaultPreferences } from '../set
 import { startCore } from '../start_core';
 import { countRecords } from './backup_status';
 import { decryptBackup } from './decrypt_backup';
-import { commitRestore } from './restore_backup';
+import { replaceVaultRows } from './restore_backup';
 
 /**
  * The part of a core that needs no database: the adapters, and the state that `startAutoLock`
@@ -33,7 +33,8 @@ export async function recoverFromBackup(adapters, request) {
     try {
         adapters.database.archive();
         // Not `startCore`: its result is cached, and a retry closes this connection.
-        commitRestore(await openCore(adapters), { tables, exportedAt: request.backup.exportedAt });
+        const newCore = await openCore(adapters);
+        newCore.db.runTransaction(() => replaceVaultRows(newCore, request.backup, tables));
     } catch (cause) {
         throw new CoreError('recoveryFailed', 'Failed to write the new database', { cause });
     }

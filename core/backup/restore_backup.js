@@ -1,8 +1,7 @@
 import { commitWrite, TOPICS } from '../database/commit_write';
-import { CoreError } from '../errors';
 import { applyPreferences, getVaultPreferences } from '../settings/preferences';
 import { deleteVaultRows } from '../vault/erase';
-import { getLockoutRemainingMs, recordFailedAttempt, reloadLockout } from '../vault/lockout';
+import { assertNotLockedOut, recordFailedAttempt, reloadLockout } from '../vault/lockout';
 import { getLockCount, replaceKey } from '../vault/session';
 import { countRecords, writeBackupStatus } from './backup_status';
 import { decryptBackup } from './decrypt_backup';
@@ -16,10 +15,7 @@ export function hasCurrentSalt(core, backup) {
 }
 
 async function decryptUnderLockout(core, request) {
-    const remainingMs = getLockoutRemainingMs(core);
-    if (remainingMs > 0) {
-        throw new CoreError('lockedOut', `Password attempts are disabled for ${remainingMs} ms`);
-    }
+    assertNotLockedOut(core);
     try {
         return await decryptBackup(core.crypto, request);
     } catch (error) {
@@ -30,14 +26,11 @@ async function decryptUnderLockout(core, request) {
     }
 }
 
-/** Replaces the vault with validated `tables` in one transaction. Throws `writeFailed`. */
-export function commitRestore(core, { tables, exportedAt }) {
-    commitWrite(core, [TOPICS.vault], () => {
-        deleteVaultRows(core);
-        importTables(core, tables);
-        writeBackupStatus(core, { exportedAt, firstChangeAt: null });
-    });
-    reloadLockout(core);
+/** Replaces the vault with the validated `tables` of `backup`. Call inside a transaction. */
+export function replaceVaultRows(core, backup, tables) {
+    deleteVaultRows(core);
+    importTables(core, tables);
+    writeBackupStatus(core, { exportedAt: backup.exportedAt, firstChangeAt: null });
 }
 
 /**
@@ -53,12 +46,16 @@ export async function restoreBackup(core, request) {
         : await decryptBackup(core.crypto, request);
     try {
         await onStage?.('replacing');
-        commitRestore(core, { tables, exportedAt: backup.exportedAt });
+        commitWrite(core, [TOPICS.vault], () => replaceVaultRows(core, backup, tables), {
+            onCommit() {
+                replaceKey(core, key, lockCount);
+                reloadLockout(core);
+            },
+        });
     } catch (error) {
         key.fill(0);
         throw error;
     }
-    replaceKey(core, key, lockCount);
     await applyPreferences(core, getVaultPreferences(core.db));
     return countRecords(core);
 }

@@ -27,5 +27,5 @@ export function ReplaceDataDialog({ backup, target, onConfirm, onClose }) {
 }
 
 const styles = StyleSheet.create({
-    backup: { gap: spacing.sm, marginBottom: spacing.sm },
+    backup: { gap: spacing.sm, marginVertical: spacing.sm },
 });
