@@ -5,6 +5,7 @@ export function createFakeFiles(platform) {
     let pickedFile = null;
     let isSaveCancelled = false;
     let isWritingFailing = false;
+    let maxWriteLength = Infinity;
 
     function createFile({ name, text, size = Buffer.byteLength(text), isUnreadable = false }) {
         let isDeleted = false;
@@ -41,7 +42,7 @@ export function createFakeFiles(platform) {
         canSaveToDirectory: platform === 'android',
         async writeTemporaryFile(name, text) {
             assertWritable();
-            return createTemporaryFile({ name, text });
+            return createTemporaryFile({ name, text: text.slice(0, maxWriteLength) });
         },
         async shareFile(file) {
             sharedFiles.push({ name: file.name, text: await file.readText() });
@@ -52,7 +53,7 @@ export function createFakeFiles(platform) {
             }
             assertWritable();
             savedFiles.push({ name, text });
-            return createFile({ name, text });
+            return createFile({ name, text: text.slice(0, maxWriteLength) });
         },
         async pickFile() {
             if (pickedFile?.isUnavailable) {
@@ -83,6 +84,10 @@ export function createFakeFiles(platform) {
         },
         failWriting(isFailing) {
             isWritingFailing = isFailing;
+        },
+        /** Makes each later write stop after `maxLength` characters, without an error. */
+        truncateWrites(maxLength) {
+            maxWriteLength = maxLength;
         },
     };
 }
