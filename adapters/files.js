@@ -14,8 +14,11 @@ function wrapFile(file, name) {
     return {
         name,
         uri: file.uri,
-        size: file.size,
+        get size() {
+            return file.size;
+        },
         readText: () => file.text(),
+        appendText: async (text) => file.write(text, { append: true }),
         delete: async () => deleteIfExists(file),
     };
 }

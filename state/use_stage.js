@@ -3,7 +3,7 @@ import { useState } from 'react';
 // Two frames at 60 Hz.
 const PAINT_DELAY_MS = 32;
 
-/** The stage of a long task. `onStage` resolves once it is drawn, before the work blocks rendering. */
+/** The stage of a long task. `onStage` waits for it to be drawn, since the work blocks that. */
 export function useStage(stages) {
     const [stage, setStage] = useState(stages[0]);
 

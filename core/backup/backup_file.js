@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { CoreError } from '../errors';
 import { base64Schema, kdfIterationsSchema } from './payload_schema';
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
+
 const BYTE_ORDER_MARK = /^\uFEFF/;
 const BASE64_CHUNK_LENGTH = 64 * 1024;
 const MAX_FILE_SIZE_MB = 128;
@@ -20,27 +21,13 @@ const fileSchema = z.object({
     payload: z.string(),
 });
 
-function assertFileSize(code, size) {
+/** Throws a CoreError with `code` if `size`, in bytes, is over the limit. */
+export function assertFileSize(code, size) {
     if (size > MAX_FILE_SIZE_BYTES) {
         throw new CoreError(code, `size must be at most ${MAX_FILE_SIZE_BYTES}, got ${size}`, {
             details: { maxSizeMb: MAX_FILE_SIZE_MB },
         });
     }
-}
-
-/** Returns the file's text, which is ASCII. Throws `vaultTooLarge`. */
-export function formatBackupFile(crypto, backup) {
-    const header = JSON.stringify({
-        formatVersion: FORMAT_VERSION,
-        exportedAt: new Date(backup.exportedAt).toISOString(),
-        kdfSalt: crypto.encodeBase64(backup.kdfSalt),
-        kdfIterations: backup.kdfIterations,
-        verifier: crypto.encodeBase64(backup.verifier),
-    });
-    // Base64 needs no escaping, and JSON.stringify would scan and copy all of it.
-    const text = `${header.slice(0, -1)},"payload":"${crypto.encodeBase64(backup.payload)}"}`;
-    assertFileSize('vaultTooLarge', text.length);
-    return text;
 }
 
 /** Decoding a large text in one call briefly takes several times its size in memory. */

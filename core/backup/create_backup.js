@@ -1,12 +1,11 @@
 import { CoreError } from '../errors';
-import { convertToWallClock } from '../reminders/time_zone';
 import { encryptEnvelope } from '../vault/keys';
 import { requireKey } from '../vault/session';
 import { getVault } from '../vault/vault';
-import { formatBackupFile } from './backup_file';
 import { countRecords, trackFirstChange } from './backup_status';
 import { decryptTables } from './decrypt_backup';
 import { exportTables } from './export_tables';
+import { writeBackupFile } from './write_backup_file';
 
 export const BACKUP_STAGES = ['encrypting', 'verifying', 'writing'];
 
@@ -25,21 +24,6 @@ function assertRestorable(core, backup) {
     }
 }
 
-async function writeBackupFile(core, exportedAt, text) {
-    const wallClock = convertToWallClock(exportedAt, core.locale.getTimeZone());
-    const fileName = `hushbell-backup-${wallClock.format('YYYY-MM-DD-HHmm')}.json`;
-    try {
-        const file = await core.files.writeTemporaryFile(fileName, text);
-        if (file.size !== text.length) {
-            await file.delete();
-            throw new Error(`file.size must be ${text.length}, got ${file.size}`);
-        }
-        return file;
-    } catch (cause) {
-        throw new CoreError('backupWriteFailed', `Failed to write ${fileName}`, { cause });
-    }
-}
-
 /**
  * Writes a verified temporary file. Returns `{ file, exportedAt, recordCounts, getFirstChangeAt }`.
  * `onStage` is awaited before each of BACKUP_STAGES. Throws `locked`, `recordInvalid`,
@@ -48,7 +32,6 @@ async function writeBackupFile(core, exportedAt, text) {
 export async function createBackup(core, { onStage } = {}) {
     await onStage?.('encrypting');
     const backup = encryptVault(core);
-    const { exportedAt } = backup;
     const recordCounts = countRecords(core);
     const getFirstChangeAt = trackFirstChange(core);
 
@@ -56,6 +39,6 @@ export async function createBackup(core, { onStage } = {}) {
     assertRestorable(core, backup);
 
     await onStage?.('writing');
-    const file = await writeBackupFile(core, exportedAt, formatBackupFile(core.crypto, backup));
-    return { file, exportedAt, recordCounts, getFirstChangeAt };
+    const file = await writeBackupFile(core, backup);
+    return { file, exportedAt: backup.exportedAt, recordCounts, getFirstChangeAt };
 }

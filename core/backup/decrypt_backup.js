@@ -23,7 +23,7 @@ function parsePayloadText(text) {
     }
 }
 
-/** Returns the validated tables. Throws `wrongPassword`, `backupCorrupt`, or as `validatePayload`. */
+/** Returns the tables. Throws `wrongPassword`, `backupCorrupt`, or as `validatePayload`. */
 export function decryptTables(crypto, key, backup) {
     const payload = parsePayloadText(decryptPayloadText(crypto, key, backup));
     return validatePayload(crypto, backup, payload);

@@ -14,8 +14,8 @@ const BLOB_COLUMNS = new Set([
 /** `derivedColumns` maps a column to the function of `(row, index)` that computes it. */
 function insertRows(core, table, rows, derivedColumns = {}) {
     const columns = Object.keys({ ...ROW_SCHEMAS[table].shape, ...derivedColumns });
-    const placeholders = columns.map(() => '?');
-    const sql = `INSERT INTO "${table}" (${columns.join(', ')}) VALUES (${placeholders.join(', ')})`;
+    const placeholders = columns.map(() => '?').join(', ');
+    const sql = `INSERT INTO "${table}" (${columns.join(', ')}) VALUES (${placeholders})`;
 
     function getValue(row, index, column) {
         if (column in derivedColumns) {

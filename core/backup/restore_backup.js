@@ -36,7 +36,7 @@ export function replaceVaultRows(core, backup, tables) {
 /**
  * Replaces all data and returns the new `countRecords`. `request` is `{ backup, password,
  * onStage? }`, where `backup` comes from `pickBackup` and `onStage` is awaited before each of
- * RESTORE_STAGES. Throws `lockedOut`, `writeFailed`, or as `decryptBackup`, with the data unchanged.
+ * RESTORE_STAGES. Throws `lockedOut`, `writeFailed`, or as `decryptBackup`, and changes no data.
  */
 export async function restoreBackup(core, request) {
     const { backup, onStage } = request;

@@ -1,5 +1,16 @@
 function wrapFile(file) {
-    return { name: file.name, size: file.size, readText: () => file.text(), async delete() {} };
+    const parts = [file];
+    return {
+        name: file.name,
+        get size() {
+            return new Blob(parts).size;
+        },
+        readText: () => new Blob(parts).text(),
+        async appendText(text) {
+            parts.push(text);
+        },
+        async delete() {},
+    };
 }
 
 function downloadFile(file) {

@@ -18,6 +18,12 @@ export function createFakeFiles(platform) {
                 }
                 return text;
             },
+            async appendText(chunk) {
+                assertWritable();
+                const writtenText = chunk.slice(0, maxWriteLength);
+                text += writtenText;
+                file.size += Buffer.byteLength(writtenText);
+            },
             async delete() {
                 isDeleted = true;
                 temporaryFiles.delete(file);

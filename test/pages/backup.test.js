@@ -24,7 +24,9 @@ async function openSettings(options) {
 
 /** Advances no timer, so the backup waits at its first stage. */
 function startBackup() {
-    return act(async () => fireEvent.press(screen.getByRole('button', { name: /^Back up/ })));
+    return act(async () => {
+        fireEvent.press(screen.getByRole('button', { name: /^Back up/ }));
+    });
 }
 
 test('unlocks, then opens the share sheet with a dated file', async () => {
