@@ -5,3 +5,6 @@ export const LIST_WINDOW_PROPS = {
     onEndReachedThreshold: 2,
     removeClippedSubviews: false,
 };
+
+/** Keeps a dragged row mounted while the list scrolls up to 10 screens from its position. */
+export const AUTOSCROLL_WINDOW_SIZE = 21;

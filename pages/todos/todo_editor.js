@@ -6,9 +6,12 @@ import { IconButton } from '../../components/icon_button';
 import { Input } from '../../components/input';
 import { LinkButton } from '../../components/link_button';
 import { translateError } from '../../state/use_action';
-import { sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing, typography } from '../../theme/tokens';
 import { useTodoEdits } from './todo_edits_context';
 import { TodoTextStatus } from './todo_text_status';
+
+// Longer text scrolls inside the input, so that the editor fits above the keyboard.
+const MAX_INPUT_HEIGHT = 5 * typography.body.lineHeight;
 
 function translateEditError(t, error) {
     const isTextMissing = error.fieldErrors?.text?.code === 'required';
@@ -20,13 +23,18 @@ export function TodoEditor({ id, edit, editorScroll }) {
     const { t } = useTranslation();
     const { setEditText, finishEdit, discardEdit } = useTodoEdits();
     const editorRef = useRef(null);
-    const [initialSelection, setInitialSelection] = useState({
-        start: edit.text.length,
-        end: edit.text.length,
-    });
+    const [hasBeenFocused, setHasBeenFocused] = useState(false);
+    const endOfText = { start: edit.text.length, end: edit.text.length };
+
+    // An editor that mounts with an earlier error, as the list scrolls, must not move the list.
+    function handleLayout() {
+        if (hasBeenFocused) {
+            editorScroll.scrollToEditor(editorRef);
+        }
+    }
 
     function handleFocus() {
-        setInitialSelection(undefined);
+        setHasBeenFocused(true);
         editorScroll.setFocusedEditor(editorRef);
     }
 
@@ -36,15 +44,14 @@ export function TodoEditor({ id, edit, editorScroll }) {
     }
 
     return (
-        <View ref={editorRef} onLayout={editorScroll.scrollToFocusedEditor} style={styles.editor}>
+        <View ref={editorRef} onLayout={handleLayout} style={styles.editor}>
             <View style={styles.field}>
                 <Input
                     multiline
                     autoFocus={!edit.error}
-                    scrollEnabled={false}
                     label={t('todos.editField')}
                     value={edit.text}
-                    selection={initialSelection}
+                    selection={hasBeenFocused ? undefined : endOfText}
                     onChangeText={(text) => setEditText(id, text)}
                     onFocus={handleFocus}
                     onBlur={handleBlur}
@@ -79,7 +86,13 @@ export function TodoEditor({ id, edit, editorScroll }) {
 const styles = StyleSheet.create({
     editor: { flex: 1 },
     field: { flexDirection: 'row' },
-    input: { flex: 1, minWidth: 0, marginVertical: spacing.lg, textAlignVertical: 'top' },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        maxHeight: MAX_INPUT_HEIGHT,
+        marginVertical: spacing.lg,
+        textAlignVertical: 'top',
+    },
     saveButton: { justifyContent: 'center', height: sizes.optionRow, paddingRight: spacing.xs },
     status: { marginLeft: -spacing.xs, marginRight: spacing.md },
     lastLine: { marginBottom: spacing.md },

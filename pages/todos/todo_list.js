@@ -18,7 +18,7 @@ export function TodoList({ listRef, openCount, completedCount }) {
     const viewportRef = useRef(null);
     const editorScroll = useEditorScroll(listRef, viewportRef);
     const { rows: todos, loadMore } = usePagedQuery(listTodos, { done: false });
-    const { dragProps, cancelDrag } = useDragReorder(todos);
+    const { dragProps, cancelDrag } = useDragReorder(todos, loadMore);
     const hasCompletedSection = completedCount > 0 && todos.length === openCount;
 
     function handleScrollBeginDrag() {
@@ -63,7 +63,6 @@ export function TodoList({ listRef, openCount, completedCount }) {
                         />
                     ) : null
                 }
-                onEndReached={loadMore}
                 onScrollBeginDrag={handleScrollBeginDrag}
                 onScrollOffsetChange={editorScroll.setScrollOffset}
                 keyboardShouldPersistTaps="handled"

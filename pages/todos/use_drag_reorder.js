@@ -1,52 +1,85 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ReduceMotion } from 'react-native-reanimated';
 
 import { moveTodo } from '../../core/todos/move_todo';
 import { useCore } from '../../state/core_context';
 import { useRunCommand } from '../../state/use_action';
+import { AUTOSCROLL_WINDOW_SIZE, LIST_WINDOW_PROPS } from './list_window';
 import { ROW_SPRING } from './row_spring';
 
 // The list's pan gesture covers every row. It must not activate until a handle is pressed, or it
 // would cancel scrolling and swiping.
-const ACTIVATION_DISTANCES = { pressed: 1, idle: 10_000 };
+const IDLE_ACTIVATION_DISTANCE = 10_000;
+const PRESSED_ACTIVATION_DISTANCE = 1;
 
 // A cell keeps its last nonzero translation after a drag, so it has to animate back to zero.
 const DRAG_SPRING = { ...ROW_SPRING, reduceMotion: ReduceMotion.Never };
 
 /** Returns the props of a DraggableFlatList that reorders `todos`, and `cancelDrag`. */
-export function useDragReorder(todos) {
+export function useDragReorder(todos, loadMore) {
     const core = useCore();
     const runCommand = useRunCommand();
-    const [pressedId, setPressedId] = useState(null);
+    // `{ id, isPressed, hasScrolled }` from the press of a handle until the dropped row settles.
+    const [drag, setDrag] = useState(null);
     const [remountCounts, setRemountCounts] = useState(new Map());
+    const isLoadDeferredRef = useRef(false);
+    const animatedValuesRef = useRef(null);
+    const isPressed = drag?.isPressed ?? false;
 
-    // A cell that stays mounted keeps its translation until after its next layout, which flickers.
-    // The list also resets its drag state only when its keys change.
-    function remountRows(ids) {
-        setRemountCounts(
-            (counts) => new Map([...counts, ...ids.map((id) => [id, (counts.get(id) ?? 0) + 1])]),
-        );
+    function updateDrag(changes) {
+        setDrag((current) => current && { ...current, ...changes });
+    }
+
+    function finishDrag(movedIds) {
+        setDrag(null);
+        // A cell that stays mounted keeps its translation until after its next layout, which
+        // flickers. The list also resets its own drag state only when its keys change.
+        setRemountCounts((counts) => {
+            const nextCounts = new Map(counts);
+            movedIds.forEach((id) => nextCounts.set(id, (counts.get(id) ?? 0) + 1));
+            return nextCounts;
+        });
+        if (isLoadDeferredRef.current) {
+            isLoadDeferredRef.current = false;
+            loadMore();
+        }
+    }
+
+    /** Ends a drag whose release the list did not report. Otherwise it does nothing. */
+    function cancelDrag() {
+        if (isPressed) {
+            finishDrag([drag.id]);
+        }
     }
 
     function handleDragBegin(index) {
-        setPressedId(todos[index].id);
+        setDrag({ id: todos[index].id, isPressed: true, hasScrolled: false });
         core.haptics.signalSelection();
     }
 
     function handleDragEnd({ data, from, to }) {
         const ids = data.map((todo) => todo.id);
-        remountRows(ids.slice(Math.min(from, to), Math.max(from, to) + 1));
+        finishDrag(ids.slice(Math.min(from, to), Math.max(from, to) + 1));
         if (from !== to) {
             // The write is synchronous, so the drop and the new order render together.
             runCommand(() => moveTodo(core, ids[to], ids[to - 1] ?? null));
         }
     }
 
-    /** Ends a drag whose touch the list did not see released. Otherwise it does nothing. */
-    function cancelDrag() {
-        if (pressedId !== null) {
-            remountRows([pressedId]);
-            setPressedId(null);
+    function handleViewableItemsChanged() {
+        updateDrag({ hasScrolled: true });
+        // Every mounted row is a drop target. By default only viewable rows are, and that range
+        // is wrong wherever a row can move without a layout event, as in a browser.
+        animatedValuesRef.current?.viewableIndexMin.set(0);
+        animatedValuesRef.current?.viewableIndexMax.set(Infinity);
+    }
+
+    // The list aborts a drag when its data changes.
+    function handleEndReached() {
+        if (drag) {
+            isLoadDeferredRef.current = true;
+        } else {
+            loadMore();
         }
     }
 
@@ -58,14 +91,20 @@ export function useDragReorder(todos) {
                 key: `${todo.id}:${remountCounts.get(todo.id) ?? 0}`,
             })),
             keyExtractor: (todo) => todo.key,
-            activationDistance: ACTIVATION_DISTANCES[pressedId === null ? 'idle' : 'pressed'],
-            // The scroll view's gesture handler, which a fast first move would otherwise activate.
-            enabled: pressedId === null,
+            activationDistance: isPressed ? PRESSED_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE,
+            // Applies to the scroll view's gesture handler, which a fast first move would activate.
+            enabled: !isPressed,
             animationConfig: DRAG_SPRING,
+            windowSize: drag?.hasScrolled ? AUTOSCROLL_WINDOW_SIZE : LIST_WINDOW_PROPS.windowSize,
+            onAnimValInit: (values) => {
+                animatedValuesRef.current = values;
+            },
             onDragBegin: handleDragBegin,
             onPlaceholderIndexChange: () => core.haptics.signalSelection(),
-            onRelease: () => setPressedId(null),
+            onViewableItemsChanged: handleViewableItemsChanged,
+            onRelease: () => updateDrag({ isPressed: false }),
             onDragEnd: handleDragEnd,
+            onEndReached: handleEndReached,
         },
     };
 }

@@ -9,9 +9,8 @@ export function useEditorScroll(listRef, viewportRef) {
     const focusedEditorRef = useRef(null);
 
     return useMemo(() => {
-        function scrollToFocusedEditor() {
-            const editor = focusedEditorRef.current?.current;
-            editor?.measureInWindow((editorX, editorY, editorWidth, editorHeight) => {
+        function scrollToEditor(editorRef) {
+            editorRef?.current?.measureInWindow((editorX, editorY, editorWidth, editorHeight) => {
                 viewportRef.current?.measureInWindow((x, y, width, height) => {
                     const overflow = editorY + editorHeight - (y + height);
                     if (overflow > 0) {
@@ -23,11 +22,12 @@ export function useEditorScroll(listRef, viewportRef) {
         }
 
         return {
-            scrollToFocusedEditor,
+            scrollToEditor,
+            scrollToFocusedEditor: () => scrollToEditor(focusedEditorRef.current),
             /** Takes the ref of the editor's view, or null. */
             setFocusedEditor(editorRef) {
                 focusedEditorRef.current = editorRef;
-                scrollToFocusedEditor();
+                scrollToEditor(editorRef);
             },
             setScrollOffset(offset) {
                 scrollOffsetRef.current = offset;
