@@ -1,10 +1,20 @@
 const ALGORITHM = 'aes-256-gcm';
 const KEY_LENGTH = 32;
 const TAG_LENGTH = 16;
+const CHUNK_LENGTH = 64 * 1024;
 
 /** A plain view of the same memory. `Buffer.slice` does not copy, unlike `Uint8Array.slice`. */
 function toBytes(buffer) {
     return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength);
+}
+
+/** Works in chunks, since one `update` call would make a second copy of a whole backup. */
+function applyCipher(cipher, input, output) {
+    for (let offset = 0; offset < input.length; offset += CHUNK_LENGTH) {
+        output.set(cipher.update(input.subarray(offset, offset + CHUNK_LENGTH)), offset);
+    }
+    // GCM is a stream mode: final() computes or checks the tag, and returns no further bytes.
+    cipher.final();
 }
 
 export function createCryptoAdapter(quickCrypto) {
@@ -31,9 +41,7 @@ export function createCryptoAdapter(quickCrypto) {
             cipher.setAAD(additionalData);
         }
         const ciphertext = new Uint8Array(plaintext.length + TAG_LENGTH);
-        ciphertext.set(cipher.update(plaintext));
-        // GCM is a stream mode: final() computes the tag and returns no further bytes.
-        cipher.final();
+        applyCipher(cipher, plaintext, ciphertext);
         ciphertext.set(cipher.getAuthTag(), plaintext.length);
         return ciphertext;
     }
@@ -51,9 +59,9 @@ export function createCryptoAdapter(quickCrypto) {
             decipher.setAAD(additionalData);
         }
         decipher.setAuthTag(ciphertext.subarray(tagOffset));
-        const plaintext = decipher.update(ciphertext.subarray(0, tagOffset));
-        decipher.final();
-        return toBytes(plaintext);
+        const plaintext = new Uint8Array(tagOffset);
+        applyCipher(decipher, ciphertext.subarray(0, tagOffset), plaintext);
+        return plaintext;
     }
 
     return {

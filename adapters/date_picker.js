@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
 const SPINNER_STYLE = { alignSelf: 'center' };
+// The range that Android's dialog has by default.
+const MIN_DATE = new Date('1900-01-01T00:00:00Z');
+const MAX_DATE = new Date('2100-12-31T23:59:00Z');
 
 export function createIosDatePicker(DateTimePicker) {
     return function IosDatePicker({ mode, value, timeZone, language, colorScheme, onChange }) {
@@ -10,6 +13,8 @@ export function createIosDatePicker(DateTimePicker) {
                 display="spinner"
                 mode={mode}
                 value={new Date(value)}
+                minimumDate={MIN_DATE}
+                maximumDate={MAX_DATE}
                 timeZoneName={timeZone}
                 locale={language}
                 themeVariant={colorScheme}

@@ -7,6 +7,7 @@ const WIDGETS_DIRECTORY_PATTERN = /^file:\/\/(.+)\/ExpoWidgets\/$/;
 export function createIosWidgetsAdapter({ ExpoWidgets, nativeModule, layout }) {
     // Most writes change nothing that a widget shows, and then no timeline is built.
     const storedSignatures = new Map();
+    let lastUpdateAt = 0;
     let isExcludedFromBackup = false;
 
     function storeTimeline(widgetName, inputs, createEntries) {
@@ -30,7 +31,12 @@ export function createIosWidgetsAdapter({ ExpoWidgets, nativeModule, layout }) {
         platform: 'ios',
         listBindableIds: async () => SLOT_IDS,
         async update(data) {
-            const { status, locale, nextNotes, boundNotes } = data;
+            const { status, now, locale, nextNotes, boundNotes } = data;
+            // A timeline starts when it is built, so it is wrong after the clock is set back.
+            if (now < lastUpdateAt) {
+                storedSignatures.clear();
+            }
+            lastUpdateAt = now;
             storeTimeline(WIDGET_NAMES.reminder, [status, locale, nextNotes, [...boundNotes]], () =>
                 createReminderEntries(data),
             );

@@ -15,7 +15,6 @@ export function startServices(core) {
         startAutoLock(core),
         core.appState.subscribe((state) => state === 'active' && core.resumes.emit()),
         core.resumes.subscribe(() => refreshLocale(core)),
-        core.localeStore.subscribe(() => syncAccountOrder(core)),
         ...startNotifications(core),
         ...startWidgets(core),
     ];

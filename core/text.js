@@ -19,3 +19,7 @@ export function normalizeForSearch(text) {
 export function normalizeQuery(query) {
     return normalizeForSearch(normalizeName(query));
 }
+
+export function capitalizeFirstLetter(text) {
+    return text[0].toUpperCase() + text.slice(1);
+}

@@ -20,7 +20,7 @@ export function TabNavigator() {
             <Tab.Screen name="Reminders" component={RemindersScreen} layout={renderWithTicks} />
             <Tab.Screen name="Todos" component={TodosScreen} />
             <Tab.Screen name="Passwords" component={PasswordsScreen} />
-            <Tab.Screen name="Settings" component={SettingsScreen} />
+            <Tab.Screen name="Settings" component={SettingsScreen} layout={renderWithTicks} />
         </Tab.Navigator>
     );
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { commitWrite, TOPICS } from '../database/commit_write';
-import { vacuumDatabase } from '../database/vacuum';
 import { CoreError } from '../errors';
 import { deleteNoteRow } from '../notes/notes';
 import { normalizeForSearch } from '../text';
@@ -93,5 +92,4 @@ export function deleteAccount(core, accountId) {
         deleteDraftRow(core, accountId);
         core.db.run('DELETE FROM Account WHERE id = ?', [accountId]);
     });
-    vacuumDatabase(core);
 }

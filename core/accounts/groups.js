@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { commitWrite, TOPICS } from '../database/commit_write';
+import { NO_LIMIT } from '../database/paging';
 import { ValidationError } from '../errors';
 import { normalizeForSearch, normalizeQuery } from '../text';
 import { createNameSchema, MAX_LENGTHS, parseInput } from '../validation';
-
-const NO_LIMIT = -1;
 
 const groupSchema = z.object({ id: z.string(), name: createNameSchema(MAX_LENGTHS.groupName) });
 

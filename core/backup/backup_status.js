@@ -1,10 +1,10 @@
-import { commitWrite, subscribeToTopics, TOPICS } from '../database/commit_write';
+import { BACKED_UP_TOPICS, commitWrite, subscribeToTopics, TOPICS } from '../database/commit_write';
 import { DAY_MS } from '../reminders/durations';
 import { deleteSettingRow, getSetting, writeSettingRow } from '../settings/setting_rows';
 import { saveSetting } from '../settings/settings';
 
 const BANNER_DELAY_MS = 14 * DAY_MS;
-const DATA_TOPICS = [TOPICS.accounts, TOPICS.notes, TOPICS.todos, TOPICS.vault];
+const DATA_TOPICS = [...BACKED_UP_TOPICS, TOPICS.vault];
 
 export function countRecords(core) {
     return core.db.getFirst(

@@ -14,7 +14,7 @@ export const TOPICS = {
     widgets: 'widgets',
 };
 
-const BACKED_UP_TOPICS = [TOPICS.accounts, TOPICS.notes, TOPICS.todos];
+export const BACKED_UP_TOPICS = [TOPICS.accounts, TOPICS.notes, TOPICS.todos];
 
 function recordChangeSinceBackup(core) {
     if (getSetting(core, 'firstChangeSinceBackupAt') === null) {

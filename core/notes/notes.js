@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { listAccountsByIds } from '../accounts/account_lists';
 import { commitWrite, TOPICS } from '../database/commit_write';
-import { vacuumDatabase } from '../database/vacuum';
 import { REPEATS } from '../reminders/recurrence';
 import { computeNextRemindAt } from '../reminders/remind_time';
 import { isValidTimeZone } from '../reminders/time_zone';
@@ -115,5 +114,4 @@ export function deleteNoteRow(core, noteId) {
 export function deleteNote(core, noteId) {
     requireKey(core);
     commitWrite(core, [TOPICS.notes], () => deleteNoteRow(core, noteId));
-    vacuumDatabase(core);
 }

@@ -2,15 +2,12 @@ import 'dayjs/locale/zh-cn';
 import 'dayjs/locale/zh-tw';
 
 import { getTranslator } from '../../locales/i18n';
+import { capitalizeFirstLetter } from '../text';
 import { getOverduePart, getRemainingParts } from './durations';
 import { convertToWallClock } from './time_zone';
 
 const DAYJS_LOCALES = { en: 'en', 'zh-Hans': 'zh-cn', 'zh-Hant': 'zh-tw' };
 const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
-
-function capitalizeFirstLetter(text) {
-    return text[0].toUpperCase() + text.slice(1);
-}
 
 /** Takes a locale from `resolveLocale`. Every argument below is in epoch milliseconds. */
 export function createTimeFormatter({ language, timeZone, uses24HourClock }) {
@@ -29,7 +26,9 @@ export function createTimeFormatter({ language, timeZone, uses24HourClock }) {
     }
 
     function formatTime(instant) {
-        return formatPattern(instant, uses24HourClock ? 'time24' : 'time12');
+        // dayjs's own Chinese day periods would call 11:00 noon.
+        const halfDayPattern = getWallClock(instant).hour() < 12 ? 'timeAm' : 'timePm';
+        return formatPattern(instant, uses24HourClock ? 'time24' : halfDayPattern);
     }
 
     /** "today", "Feb 8" or "Feb 8, 2028". */

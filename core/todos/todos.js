@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { commitWrite, TOPICS } from '../database/commit_write';
+import { NO_LIMIT } from '../database/paging';
 import { createNameSchema, MAX_LENGTHS, parseInput } from '../validation';
 import { allocateSortOrderAfter, getFirstSortOrder } from './todo_order';
-
-const NO_LIMIT = -1;
 
 const todoSchema = z.object({ id: z.string(), text: createNameSchema(MAX_LENGTHS.todoText) });
 

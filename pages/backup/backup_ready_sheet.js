@@ -25,7 +25,7 @@ export function BackupReadySheet({ backup, onClose }) {
 
     function closeWithToast(message) {
         onClose();
-        showToast({ message });
+        showToast({ tone: 'success', message });
     }
 
     const tasks = {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { NavigationRow } from '../../components/navigation_row';
+import { capitalizeFirstLetter } from '../../core/text';
 import { useLocale } from '../../state/locale_context';
 import { useTick } from '../../state/tick_context';
 import { useSetting } from '../../state/use_core_value';
@@ -19,7 +20,7 @@ export function BackupRow() {
         <NavigationRow
             icon="tray-arrow-up"
             label={t('backup.backUp')}
-            value={age[0].toUpperCase() + age.slice(1)}
+            value={capitalizeFirstLetter(age)}
             onPress={startBackup}
         />
     );

@@ -4,7 +4,6 @@ import { Card } from '../../components/card';
 import { Divider } from '../../components/divider';
 import { NavigationRow } from '../../components/navigation_row';
 import { SectionLabel } from '../../components/section_label';
-import { renderWithTicks } from '../../state/tick_context';
 import { useOpenFlow } from '../../state/ui_context';
 import { BackupRow } from './backup_row';
 
@@ -16,7 +15,7 @@ export function DataSection() {
         <>
             <SectionLabel label={t('backup.section')} />
             <Card>
-                {renderWithTicks({ children: <BackupRow /> })}
+                <BackupRow />
                 <Divider />
                 <NavigationRow
                     icon="backup-restore"

@@ -25,6 +25,17 @@ test('overwrites a temporary file of the same name', async () => {
     expect(await file.readText()).toBe('second');
 });
 
+test('appends to a temporary file', async () => {
+    const file = await files.writeTemporaryFile('backup.json', 'first');
+
+    await file.appendText(' second');
+
+    expect({ text: await file.readText(), size: file.size }).toEqual({
+        text: 'first second',
+        size: 12,
+    });
+});
+
 test('shares a temporary file as JSON', async () => {
     await files.shareFile(await files.writeTemporaryFile('backup.json', '{}'), 'Save backup');
 

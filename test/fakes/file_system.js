@@ -39,8 +39,8 @@ export function createFakeFileSystem(initialContents = {}) {
             contents[this.uri] = '';
         }
 
-        write(text) {
-            contents[this.uri] = text;
+        write(text, { append } = {}) {
+            contents[this.uri] = append ? contents[this.uri] + text : text;
         }
 
         async text() {

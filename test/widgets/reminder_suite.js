@@ -32,6 +32,14 @@ export function defineReminderWidgetTests(createHomeScreen) {
         expect((await homeScreen.readWidget(widget)).texts).toContain('Fri, Jan 15 at 11:41 AM');
     });
 
+    test('is no longer overdue after the clock is set back', async () => {
+        const { homeScreen, core, widget } = await startWithRent({ dueInMs: -HOUR_MS });
+        await flushPromises();
+        core.clock.setNow(core.clock.getNow() - DAY_MS);
+        core.appState.setState('active');
+        expect((await homeScreen.readWidget(widget)).texts.join()).not.toContain('Overdue');
+    });
+
     test('shows a different note in each widget', async () => {
         const { homeScreen, core, widget } = await startWithRent();
         const second = await addBoundWidget(

@@ -42,7 +42,7 @@ test('uses a time zone and a language that changed in the background', async () 
     core.locale.setTimeZone('Asia/Taipei');
     core.locale.setLanguageTags(['zh-TW']);
     await homeScreen.sendAction(widget, 'WIDGET_UPDATE');
-    expect((await homeScreen.readWidget(widget)).texts).toContain('1月8日 週五 晚上6:41');
+    expect((await homeScreen.readWidget(widget)).texts).toContain('1月8日 週五 下午6:41');
 });
 
 test('redraws only the requested widget when no content changed', async () => {

@@ -73,7 +73,7 @@ describe('formatDateTime', () => {
         ['en', '1965-02-08T15:05Z', 'Feb 8, 1965, 3:05 PM'],
         ['zh-Hans', '2027-01-08T10:26Z', '今天 上午10:26'],
         ['zh-Hans', '2028-02-08T15:05Z', '2028年2月8日 下午3:05'],
-        ['zh-Hant', '2027-01-09T20:00Z', '明天 晚上8:00'],
+        ['zh-Hant', '2027-01-09T11:00Z', '明天 上午11:00'],
         ['zh-Hant', '2027-02-08T15:05Z', '2月8日 下午3:05'],
     ])('in %s, shows %s as %s', (language, time, expectedText) => {
         expect(createFormatter({ language }).formatDateTime(Date.parse(time), NOW)).toBe(
