@@ -69,12 +69,14 @@ module.exports = {
         // Mods run in reverse order, so the first plugin can remove what the others add.
         './plugins/with_no_push',
         './plugins/with_no_backup',
+        './plugins/with_latest_intent',
         ['./plugins/with_release_network', { isAllowed: hasFirebase }],
         ['expo-dev-client', { addGeneratedScheme: false }],
         [
             'expo-localization',
             { supportedLocales: ['en', 'zh-Hans', 'zh-Hant'], supportsRTL: false },
         ],
+        ['expo-navigation-bar', { enforceContrast: false }],
         ['expo-notifications', { icon: './assets/notification_icon.png', color: PRIMARY_COLOR }],
         [
             'expo-splash-screen',

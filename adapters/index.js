@@ -12,13 +12,14 @@ import * as ScreenCapture from 'expo-screen-capture';
 import * as Sharing from 'expo-sharing';
 import * as SplashScreen from 'expo-splash-screen';
 import * as SQLite from 'expo-sqlite';
-import { AppState, Linking, Platform } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 import * as AndroidWidget from 'react-native-android-widget';
 import QuickCrypto from 'react-native-quick-crypto';
 
 import { renderCard } from '../widgets/android/render_card';
 import { createAndroidWidgetsAdapter } from './android_widgets';
 import { createAppStateAdapter } from './app_state';
+import { createAppearanceAdapter } from './appearance';
 import { createAndroidClipboardAdapter, createIosClipboardAdapter } from './clipboard';
 import { createClockAdapter } from './clock';
 import { createCrashReportsAdapter, UNAVAILABLE_CRASH_REPORTS } from './crash_reports';
@@ -77,6 +78,7 @@ export function createPhoneAdapters() {
         clock,
         locale: createLocaleAdapter(Localization),
         appState,
+        appearance: createAppearanceAdapter(Appearance),
         haptics: createHapticsAdapter(Haptics),
         screenPrivacy: createScreenPrivacyAdapter({ ScreenCapture, platform }),
         splash: createSplashAdapter(SplashScreen),

@@ -2,7 +2,12 @@
 export function createLocaleAdapter(Localization) {
     return {
         getLanguageTags: () => Localization.getLocales().map((locale) => locale.languageTag),
-        getTimeZone: () => Localization.getCalendars()[0].timeZone,
+        getTimeZone() {
+            // Some Hermes builds on iOS reject an alias such as Asia/Kolkata until a default
+            // formatter has registered it as the device's zone.
+            new Intl.DateTimeFormat();
+            return Localization.getCalendars()[0].timeZone;
+        },
         uses24HourClock: () => Boolean(Localization.getCalendars()[0].uses24hourClock),
     };
 }

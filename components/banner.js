@@ -70,6 +70,6 @@ const useStyles = createStylesHook(({ colors }) => ({
         paddingLeft: spacing.md,
         paddingVertical: spacing.md,
     },
-    message: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_MESSAGE_WIDTH },
+    message: { flex: 1, minWidth: MIN_MESSAGE_WIDTH },
     action: { flexShrink: 1, marginVertical: -spacing.md },
 }));

@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 import { useTheme } from '../theme/theme_context';
 import { getInputStyle, typography } from '../theme/tokens';
 
-/** Keeps typed text out of the keyboard's dictionary and the system's autofill. */
+/** Turns off suggestions, spell check and autofill. An Android keyboard can ignore this. */
 export const SECRET_INPUT_PROPS = {
     autoComplete: 'off',
     autoCorrect: false,

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.xs,
     },
-    text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+    text: { flex: 1, minWidth: MIN_TEXT_WIDTH },
 });

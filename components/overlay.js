@@ -47,6 +47,7 @@ export function Overlay({ justifyContent, onDismiss, children }) {
             <View
                 role="dialog"
                 aria-modal
+                accessibilityViewIsModal={!isCovered}
                 aria-hidden={isCovered}
                 onAccessibilityEscape={onDismiss}
                 style={styles.overlay}

@@ -16,6 +16,8 @@ export function PasswordField({ isRevealed, onToggleReveal, children, ...props }
             variant="password"
             autoCapitalize="none"
             secureTextEntry={!isRevealed}
+            // Otherwise an Android keyboard can learn a revealed password as a word.
+            keyboardType={isRevealed ? 'visible-password' : 'default'}
             preview={isRevealed && props.value !== '' && <PasswordText password={props.value} />}
             {...props}
         >

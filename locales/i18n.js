@@ -22,6 +22,9 @@ export function getI18n(language) {
             // React Native renders text, never markup.
             interpolation: { escapeValue: false },
         });
+        // The built-in formatter constructs and keeps a NumberFormat for each distinct value.
+        const numberFormat = new Intl.NumberFormat(language);
+        instance.services.formatter.add('number', (value) => numberFormat.format(value));
         instances.set(language, instance);
     }
     return instances.get(language);

@@ -1,6 +1,6 @@
 import { ErrorBoundary } from '../components/error_boundary';
 import { OverlayHost } from '../components/overlay_host';
-import { ThemedStatusBar } from '../components/themed_status_bar';
+import { SystemBars } from '../components/system_bars';
 import { RenderFailureScreen } from '../pages/failure/render_failure_screen';
 import { LocaleProvider } from '../state/locale_context';
 import { UiProvider } from '../state/ui_context';
@@ -12,7 +12,7 @@ export function AppShell({ locale, appearance, onError, children }) {
     return (
         <LocaleProvider locale={locale}>
             <ThemeProvider appearance={appearance}>
-                <ThemedStatusBar />
+                <SystemBars />
                 <ErrorBoundary Fallback={RenderFailureScreen} onError={onError}>
                     <UiProvider>
                         <OverlayHost>

@@ -19,13 +19,6 @@ export function GlobalOverlays() {
     // An Undo from before a restore or an erase must not write into the new data.
     useEffect(() => subscribeToTopics(core, [TOPICS.vault], hideToast), [core, hideToast]);
 
-    // A toast is drawn above sheets, where it would cover the flow's messages.
-    useEffect(() => {
-        if (flow) {
-            hideToast();
-        }
-    }, [flow, hideToast]);
-
     return (
         <>
             {Flow && <Flow onClose={closeFlow} />}

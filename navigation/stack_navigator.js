@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { Easing } from 'react-native';
+import { Easing, Keyboard, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AccountDetailScreen } from '../pages/accounts/account_detail_screen';
@@ -20,6 +20,12 @@ const TRANSITION = {
     config: { duration: durations.mediumMs, easing: Easing.out(Easing.cubic) },
 };
 
+// After a blocked swipe back, the built-in handling would reopen the keyboard over the dialog.
+const EDITOR_PROPS = {
+    options: { keyboardHandlingEnabled: false },
+    listeners: { blur: () => Keyboard.dismiss() },
+};
+
 // A link to another note then opens above an editor, instead of replacing its params.
 const getNoteRouteId = ({ params }) => params.noteId ?? 'new';
 const getWidgetRouteId = ({ params }) => params.widgetId;
@@ -30,6 +36,8 @@ export function StackNavigator() {
         headerShown: false,
         cardStyle: { flex: 1 },
         animation: isMotionReduced ? 'none' : 'slide_from_right',
+        // The default is false without an animation.
+        gestureEnabled: Platform.OS === 'ios',
         transitionSpec: { open: TRANSITION, close: TRANSITION },
     };
 
@@ -41,10 +49,11 @@ export function StackNavigator() {
                 component={AccountDetailScreen}
                 layout={renderWithTicks}
             />
-            <Stack.Screen name="AccountEdit" component={AccountEditScreen} />
+            <Stack.Screen name="AccountEdit" component={AccountEditScreen} {...EDITOR_PROPS} />
             <Stack.Screen
                 name="NoteEdit"
                 component={NoteEditScreen}
+                {...EDITOR_PROPS}
                 getId={getNoteRouteId}
                 layout={renderWithTicks}
             />

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { hasVault } from '../core/vault/vault';
@@ -12,9 +13,15 @@ import { NavigationRoot } from './navigation_root';
 export function VaultRoot() {
     const core = useCore();
     const locale = useStore(core.localeStore);
-    const appearance = useSetting('appearance');
     const isSetUp = useCoreValue(hasVault);
+    const savedAppearance = useSetting('appearance');
+    // First run is drawn on the navy brand surface.
+    const appearance = isSetUp ? savedAppearance : 'dark';
     const vaultGeneration = useVaultGeneration();
+
+    useLayoutEffect(() => {
+        core.appearance.setAppearance(appearance);
+    }, [core, appearance]);
 
     function handleRenderError(error) {
         // The failure screen replaces any open editor, which must store its draft first.
@@ -24,11 +31,7 @@ export function VaultRoot() {
 
     return (
         <>
-            <AppShell
-                locale={locale}
-                appearance={isSetUp ? appearance : 'dark'}
-                onError={handleRenderError}
-            >
+            <AppShell locale={locale} appearance={appearance} onError={handleRenderError}>
                 {isSetUp ? (
                     <NavigationRoot key={vaultGeneration} opensInitialUrl={vaultGeneration === 0} />
                 ) : (

@@ -38,6 +38,7 @@ export function createBrowserAdapters({ database }) {
         clock,
         locale: createLocaleAdapter(Localization),
         appState,
+        appearance: { setAppearance() {} },
         haptics: { signalError() {}, signalSelection() {} },
         screenPrivacy: { async enable() {} },
         splash: { hide() {} },

@@ -51,6 +51,7 @@ export function AccountEditScreen({ route }) {
                 error={save.getFieldError('name')}
                 onChangeText={(name) => setValues({ name })}
                 enterKeyHint="next"
+                submitBehavior="submit"
                 onSubmitEditing={() => passwordRef.current?.focus()}
             >
                 <LengthCounter

@@ -67,5 +67,5 @@ const useStyles = createStylesHook(({ colors }) => ({
         backgroundColor: colors.accentContainer,
     },
     past: { backgroundColor: colors.warningContainer },
-    description: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+    description: { flex: 1, minWidth: '55%' },
 }));

@@ -37,5 +37,5 @@ const useStyles = createStylesHook(({ colors }) => ({
         borderTopWidth: 1,
         borderTopColor: colors.outline,
     },
-    name: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+    name: { flex: 1, minWidth: '45%' },
 }));

@@ -27,7 +27,6 @@ export function EraseForm({ onClose }) {
                 value={typedWord}
                 onChangeText={setTypedWord}
                 autoCapitalize="characters"
-                autoCorrect={false}
             />
             <ErrorBanner message={erase.errorMessage} />
             <Button

@@ -13,7 +13,7 @@ export function PrivacyCover() {
     return (
         <View
             accessible
-            aria-modal
+            accessibilityViewIsModal
             role="img"
             aria-label="Hushbell"
             style={[StyleSheet.absoluteFill, styles.cover]}

@@ -32,6 +32,13 @@ export const ANDROID_CHECKS = {
         assert.deepEqual(AndroidConfig.Scheme.getSchemesFromManifest(manifest), ['hushbell']);
     },
 
+    'Android keeps a link that arrives while the process restarts'(project) {
+        const activity = project.readText(
+            'android/app/src/main/java/com/hushbell/app/MainActivity.kt',
+        );
+        assert.match(activity, /fun onNewIntent\(.+\) {\s+setIntent\(intent\)/);
+    },
+
     async 'Android is portrait only'(project) {
         const activity = getMainActivityOrThrow(await readManifest(project));
         assert.equal(activity.$['android:screenOrientation'], 'portrait');

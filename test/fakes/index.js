@@ -43,6 +43,7 @@ export async function createFakeAdapters({
         clock,
         locale: createFakeLocale({ languageTags, timeZone }),
         appState,
+        appearance: { setAppearance() {} },
         haptics: createFakeHaptics(),
         screenPrivacy: { async enable() {} },
         splash: { hide() {} },

@@ -50,6 +50,13 @@ test('keeps the light appearance after a restart', async () => {
     expect(screen.getByRole('heading', { name: 'Accounts' })).toHaveStyle({ color: '#12141A' });
 });
 
+test('applies the appearance to system dialogs', async () => {
+    const core = await renderApp();
+    jest.spyOn(core.appearance, 'setAppearance');
+    await chooseSetting(/^Appearance/, 'Light');
+    expect(core.appearance.setAppearance).toHaveBeenCalledWith('light');
+});
+
 describe('crash reports', () => {
     test('are off by default', async () => {
         const core = await renderApp();

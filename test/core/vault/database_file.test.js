@@ -1,5 +1,5 @@
 import { saveAccount } from '../../../core/accounts/accounts';
-import { deleteNote, getNote, saveNote } from '../../../core/notes/notes';
+import { deleteNote, saveNote } from '../../../core/notes/notes';
 import { eraseVault } from '../../../core/vault/erase';
 import { requireKey } from '../../../core/vault/session';
 import { getVault } from '../../../core/vault/vault';
