@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { ReduceMotion } from 'react-native-reanimated';
+import { ReduceMotion, useSharedValue } from 'react-native-reanimated';
 
 import { moveTodo } from '../../core/todos/move_todo';
 import { useCore } from '../../state/core_context';
@@ -24,6 +24,7 @@ export function useDragReorder(todos, loadMore) {
     const [remountCounts, setRemountCounts] = useState(new Map());
     const isLoadDeferredRef = useRef(false);
     const animatedValuesRef = useRef(null);
+    const outerScrollOffset = useSharedValue(0);
     const isPressed = drag?.isPressed ?? false;
 
     function updateDrag(changes) {
@@ -53,6 +54,9 @@ export function useDragReorder(todos, loadMore) {
     }
 
     function handleDragBegin(index) {
+        // For one frame, the list adds the change in its own plus the outer scroll offset since the
+        // previous drag to this one, which triggers autoscroll. This keeps that sum at zero.
+        outerScrollOffset.set(-animatedValuesRef.current.scrollOffset.get());
         setDrag({ id: todos[index].id, isPressed: true, hasScrolled: false });
         core.haptics.signalSelection();
     }
@@ -95,6 +99,7 @@ export function useDragReorder(todos, loadMore) {
             // Applies to the scroll view's gesture handler, which a fast first move would activate.
             enabled: !isPressed,
             animationConfig: DRAG_SPRING,
+            outerScrollOffset,
             windowSize: drag?.hasScrolled ? AUTOSCROLL_WINDOW_SIZE : LIST_WINDOW_PROPS.windowSize,
             onAnimValInit: (values) => {
                 animatedValuesRef.current = values;

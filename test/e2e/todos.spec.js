@@ -174,6 +174,14 @@ test('reorders in a scrolled list', async ({ page }) => {
     await expectRows(page, [...LONG_LIST.slice(0, 17), 'Todo 19', 'Todo 18', 'Todo 17']);
 });
 
+test('keeps the scroll position during a drag in a scrolled list', async ({ page }) => {
+    await openTodos(page, LONG_LIST);
+    await scrollToTodo(page, 'Todo 19');
+    const { y } = await getCenter(getByLabel(page, 'Todo 19'));
+    await dragTodo(page, 'Todo 14', 'Todo 15');
+    expect((await getCenter(getByLabel(page, 'Todo 19'))).y).toBe(y);
+});
+
 test('continues a drag that scrolls to the end of the loaded page', async ({ page }) => {
     await openTodos(page, TWO_PAGE_LIST);
     const gesture = await startGesture(page, 'Reorder Todo 9');
