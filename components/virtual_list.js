@@ -41,7 +41,7 @@ export function VirtualList({
             }
             keyExtractor={getItemKey}
             getItemType={getItemType}
-            onEndReachedThreshold={1}
+            onEndReachedThreshold={0.5}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

@@ -42,7 +42,7 @@ export function listAccountSections(core, { limit }) {
 /** An empty `query` matches every account. */
 export function searchAccounts(core, { query, limit }) {
     return core.db.getAll(
-        `SELECT ${SUMMARY_COLUMNS}, (SELECT name FROM "Group" WHERE id = groupId) AS groupName
+        `SELECT id, name, (SELECT name FROM "Group" WHERE id = groupId) AS groupName
          FROM Account WHERE instr(searchName, ?) ORDER BY sortOrder LIMIT ?`,
         [normalizeQuery(query), limit],
     );

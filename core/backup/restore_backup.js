@@ -1,4 +1,5 @@
 import { commitWrite, TOPICS } from '../database/commit_write';
+import { runWithoutForeignKeys } from '../database/foreign_keys';
 import { applyPreferences, getVaultPreferences } from '../settings/preferences';
 import { deleteVaultRows } from '../vault/erase';
 import { assertNotLockedOut, recordFailedAttempt, reloadLockout } from '../vault/lockout';
@@ -44,17 +45,21 @@ export async function restoreBackup(core, request) {
     const { key, tables } = hasCurrentSalt(core, backup)
         ? await decryptUnderLockout(core, request)
         : await decryptBackup(core.crypto, request);
+
+    function onCommit() {
+        replaceKey(core, key.slice(), lockCount);
+        reloadLockout(core);
+    }
+
     try {
         await onStage?.('replacing');
-        commitWrite(core, [TOPICS.vault], () => replaceVaultRows(core, backup, tables), {
-            onCommit() {
-                replaceKey(core, key, lockCount);
-                reloadLockout(core);
-            },
+        runWithoutForeignKeys(core.db, () => {
+            commitWrite(core, [TOPICS.vault], () => replaceVaultRows(core, backup, tables), {
+                onCommit,
+            });
         });
-    } catch (error) {
+    } finally {
         key.fill(0);
-        throw error;
     }
     await applyPreferences(core, getVaultPreferences(core.db));
     return countRecords(core);

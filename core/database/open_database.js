@@ -1,6 +1,12 @@
 import { CoreError } from '../errors';
 import { MIGRATIONS } from './migrations';
 
+// A negative cache_size is in KiB. 16 MB holds every index of a vault of 10,000 accounts.
+const CONNECTION_PRAGMAS = `
+    PRAGMA foreign_keys = ON;
+    PRAGMA secure_delete = ON;
+    PRAGMA cache_size = -16000;`;
+
 function migrateDatabase(db) {
     const storedVersion = db.getFirst('PRAGMA user_version').user_version;
     if (storedVersion > MIGRATIONS.length) {
@@ -21,7 +27,7 @@ function migrateDatabase(db) {
 export function openDatabase(database) {
     try {
         const db = database.open();
-        db.execute('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+        db.execute(CONNECTION_PRAGMAS);
         migrateDatabase(db);
         return db;
     } catch (cause) {

@@ -1,5 +1,5 @@
-/** The number of rows that a list reads at first: several screens' worth. */
-export const PAGE_SIZE = 50;
+/** The number of rows that a list reads at first: about two screens. */
+export const PAGE_SIZE = 24;
 
 /** The value of SQLite's LIMIT that returns every row. */
 export const NO_LIMIT = -1;

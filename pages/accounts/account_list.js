@@ -1,11 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { ADD_BUTTON_CLEARANCE } from '../../components/add_button';
+import { CardSegment } from '../../components/card_segment';
 import { createSectionItems } from '../../components/list_items';
 import { VirtualList } from '../../components/virtual_list';
 import { listAccountSections } from '../../core/accounts/account_lists';
 import { usePageLimit, useQuery } from '../../state/use_query';
-import { renderAccountItem } from './account_row';
+import { AccountRow } from './account_row';
+
+function renderAccountItem({ record, segment }) {
+    return (
+        <CardSegment {...segment}>
+            <AccountRow account={record} />
+        </CardSegment>
+    );
+}
 
 export function AccountList() {
     const { t } = useTranslation();

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/avatar';
 import { Caption } from '../../components/caption';
-import { CardSegment } from '../../components/card_segment';
 import { ListRow } from '../../components/list_row';
 import { TimeMonitor } from '../reminders/time_monitor';
 
-function AccountRow({ account }) {
+export function AccountRow({ account }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
 
@@ -23,13 +22,5 @@ function AccountRow({ account }) {
             }
             onPress={() => navigation.navigate('AccountDetail', { accountId: account.id })}
         />
-    );
-}
-
-export function renderAccountItem({ record, segment }) {
-    return (
-        <CardSegment {...segment}>
-            <AccountRow account={record} />
-        </CardSegment>
     );
 }

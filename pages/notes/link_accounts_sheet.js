@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../components/avatar';
 import { Button } from '../../components/button';
-import { Caption } from '../../components/caption';
 import { Icon } from '../../components/icon';
-import { ListRow } from '../../components/list_row';
 import { SheetFrame } from '../../components/sheet_frame';
 import { searchAccounts } from '../../core/accounts/account_lists';
+import { AccountMatchRow } from '../accounts/account_match_row';
 import { NoAccountsState } from '../accounts/no_accounts_state';
 import { SearchableList } from '../search/searchable_list';
 
@@ -18,17 +16,11 @@ export function LinkAccountsSheet({ linkedAccounts, onToggle, onDismiss }) {
     function renderRow(account) {
         const isLinked = linkedAccounts.some(({ id }) => id === account.id);
         return (
-            <ListRow
+            <AccountMatchRow
+                account={account}
                 role="checkbox"
                 aria-checked={isLinked}
                 aria-label={account.name}
-                leading={<Avatar account={account} />}
-                title={account.name}
-                subtitle={
-                    <Caption icon="folder-outline">
-                        {account.groupName ?? t('groups.ungrouped')}
-                    </Caption>
-                }
                 badge={
                     <Icon
                         name={isLinked ? 'check-circle' : 'circle-outline'}

@@ -10,7 +10,7 @@ import { searchNames } from '../../core/accounts/name_search';
 import { listNotesByIds } from '../../core/notes/note_lists';
 import { useContentSearch } from '../../state/use_content_search';
 import { usePageLimit, useQuery } from '../../state/use_query';
-import { renderAccountItem } from '../accounts/account_row';
+import { AccountMatchRow } from '../accounts/account_match_row';
 import { NoteRow } from '../notes/note_row';
 import { ContentSearchStatus } from './content_search_status';
 
@@ -26,6 +26,17 @@ export function SearchResults({ query, onClear }) {
     });
     const matchCount = contentMatches.length + accounts.length + notes.length;
     const isSearching = progress?.isComplete === false;
+
+    function renderAccountItem({ record, segment }) {
+        return (
+            <CardSegment {...segment}>
+                <AccountMatchRow
+                    account={record}
+                    onPress={() => navigation.navigate('AccountDetail', { accountId: record.id })}
+                />
+            </CardSegment>
+        );
+    }
 
     function renderNoteItem({ record, segment }) {
         return (

@@ -1,15 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createNumberedTexts } from '../core/todos_support';
 import { actAndFlush, restartApp } from '../support/render_app';
+import { createNumberedTexts } from '../support/todo_records';
+import {
+    fireFieldEvent,
+    listRowTexts,
+    openTodos,
+    runAccessibilityAction,
+} from '../support/todo_screen';
 import { fillField, openTab, pressButton, pressByRole } from '../support/user_actions';
-import { fireFieldEvent, listRowTexts, openTodos, runAccessibilityAction } from './todos_support';
-
-// Metro bundles these sources. Jest would load the CommonJS builds, which have no worklets.
-jest.mock('react-native-draggable-flatlist', () => require('react-native-draggable-flatlist/src'));
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-    require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 
 async function submitNewTodo(text) {
     await fillField('Add a todo', text);

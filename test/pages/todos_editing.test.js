@@ -2,6 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { restartApp } from '../support/render_app';
 import {
+    fireFieldEvent,
+    listRowTexts,
+    openTodos,
+    runAccessibilityAction,
+} from '../support/todo_screen';
+import {
     fillField,
     openTab,
     pressButton,
@@ -9,13 +15,6 @@ import {
     setAppState,
     suspendAndResume,
 } from '../support/user_actions';
-import { fireFieldEvent, listRowTexts, openTodos, runAccessibilityAction } from './todos_support';
-
-// Metro bundles these sources. Jest would load the CommonJS builds, which have no worklets.
-jest.mock('react-native-draggable-flatlist', () => require('react-native-draggable-flatlist/src'));
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-    require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 
 const TOO_LONG_TEXT = 'x'.repeat(201);
 

@@ -13,6 +13,12 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Metro bundles these sources. Jest would load the CommonJS builds, which have no worklets.
+jest.mock('react-native-draggable-flatlist', () => require('react-native-draggable-flatlist/src'));
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+    require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 // The stack navigator and the draggable list import a deprecated React Native API.
 const printWarning = console.warn;
 console.warn = (message, ...args) => {

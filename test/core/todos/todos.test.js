@@ -7,9 +7,9 @@ import {
     listTodos,
     restoreTodo,
     setTodoText,
-} from '../../core/todos/todos';
-import { lockVault } from '../../core/vault/session';
-import { createTodoVault, listOpenTexts } from './todos_support';
+} from '../../../core/todos/todos';
+import { lockVault } from '../../../core/vault/session';
+import { createTodoVault, listOpenTexts } from '../../support/todo_records';
 
 const INVALID_TEXTS = [
     ['empty text', '', { code: 'required' }],

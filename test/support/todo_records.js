@@ -1,5 +1,5 @@
 import { addTodo, listTodos, setTodoDone } from '../../core/todos/todos';
-import { createTestVault } from '../support/test_core';
+import { createTestVault } from './test_core';
 
 /** Adds `texts` so that they list in the given order. Each todo's id is its text. */
 export function seedTodos(core, texts, completedTexts = []) {

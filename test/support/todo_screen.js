@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { seedTodos } from '../core/todos_support';
-import { actAndFlush, renderApp } from '../support/render_app';
-import { openTab } from '../support/user_actions';
+import { actAndFlush, renderApp } from './render_app';
+import { seedTodos } from './todo_records';
+import { openTab } from './user_actions';
 
 /** Opens the Todo tab of a locked vault. Returns its core. */
 export async function openTodos(texts = [], completedTexts = []) {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { moveTodo, moveTodoDown, moveTodoUp } from '../../core/todos/move_todo';
-import { addTodo, deleteTodo, getTodo, restoreTodo, setTodoDone } from '../../core/todos/todos';
-import { restartCore } from '../support/test_core';
-import { createNumberedTexts, createTodoVault, listOpenTexts } from './todos_support';
+import { moveTodo, moveTodoDown, moveTodoUp } from '../../../core/todos/move_todo';
+import { addTodo, deleteTodo, getTodo, restoreTodo, setTodoDone } from '../../../core/todos/todos';
+import { restartCore } from '../../support/test_core';
+import { createNumberedTexts, createTodoVault, listOpenTexts } from '../../support/todo_records';
 
 /** Sets sort orders without gaps, as a restored backup can have them. */
 function setSortOrders(core, sortOrdersById) {
