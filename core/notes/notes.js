@@ -14,7 +14,7 @@ import {
     parseInput,
 } from '../validation';
 import { deleteDraftRow } from '../vault/drafts';
-import { encryptSecret, readSecret, writeSecretColumns } from '../vault/secrets';
+import { encryptSecret, writeSecretColumns } from '../vault/secrets';
 import { requireKey } from '../vault/session';
 import { listLinkedAccountIds, replaceLinkRows } from './note_links';
 
@@ -61,10 +61,6 @@ export function getNote(core, noteId) {
         remind: Boolean(note.remind),
         accountIds: listLinkedAccountIds(core, noteId),
     };
-}
-
-export function readNoteContent(core, noteId) {
-    return readSecret(core, { kind: 'note', id: noteId });
 }
 
 function upsertNoteRow(core, note) {

@@ -1,5 +1,5 @@
-export const KDF_ITERATIONS = 210_000;
-export const SALT_LENGTH = 16;
+const KDF_ITERATIONS = 210_000;
+const SALT_LENGTH = 16;
 export const NONCE_LENGTH = 12;
 
 const VERIFIER_PLAINTEXT = 'hushbell-vault-v1';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/app_text';
-import { getOccurrenceAfter } from '../../core/reminders/recurrence';
+import { getOccurrenceAfter, listOccurrences } from '../../core/reminders/recurrence';
 import { useLocale } from '../../state/locale_context';
 import { useTick } from '../../state/tick_context';
 import { createStylesHook } from '../../theme/theme_context';
@@ -20,13 +20,10 @@ export function ScheduleSummary({ schedule }) {
         if (schedule.repeat === 'none') {
             return t('notes.schedule.once', { day: first, time: formatTime(nextAt) });
         }
-        const secondAt = getOccurrenceAfter(schedule, nextAt);
-        const thirdAt = getOccurrenceAfter(schedule, secondAt);
-        return t('notes.schedule.upcoming', {
-            first,
-            second: formatDay(secondAt, now),
-            third: formatDay(thirdAt, now),
-        });
+        const [second, third] = listOccurrences(schedule, nextAt, 2).map((instant) =>
+            formatDay(instant, now),
+        );
+        return t('notes.schedule.upcoming', { first, second, third });
     }
 
     const description = useTick((now) => nextAt !== null && describeUpcoming(now));

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { FIREBASE_FILES } from '../../plugins/firebase_files';
 
-export const PLATFORMS = ['android', 'ios'];
+const PLATFORMS = ['android', 'ios'];
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const EXCLUDED_PATHS = [

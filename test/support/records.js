@@ -2,7 +2,7 @@ import { saveAccount } from '../../core/accounts/accounts';
 import { saveGroup } from '../../core/accounts/groups';
 import { getNote, saveNote } from '../../core/notes/notes';
 import { encryptDraft, saveDraft } from '../../core/vault/drafts';
-import { SECRET_COLUMNS } from '../../core/vault/secrets';
+import { readSecret, SECRET_COLUMNS } from '../../core/vault/secrets';
 
 /** Each `add` function saves through the core and returns the new id. */
 export function addGroup(core, name) {
@@ -30,6 +30,10 @@ export function addReminder(core, { dueInMs, ...fields }) {
 
 export function editNote(core, noteId, changes) {
     saveNote(core, { ...getNote(core, noteId), ...changes });
+}
+
+export function readNoteContent(core, noteId) {
+    return readSecret(core, { kind: 'note', id: noteId });
 }
 
 /** Without `id`, the draft is of a record that was never saved. */

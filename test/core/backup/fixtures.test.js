@@ -2,12 +2,13 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readAccountPassword } from '../../../core/accounts/accounts';
-import { getNote, readNoteContent } from '../../../core/notes/notes';
+import { getNote } from '../../../core/notes/notes';
 import { listTodos } from '../../../core/todos/todos';
 import { decryptDraft, getDraft } from '../../../core/vault/drafts';
 import { unlockVault } from '../../../core/vault/unlock';
 import { MASTER_PASSWORD } from '../../../dev/test_logins';
 import { dumpRestorableData, restoreText } from '../../support/backups';
+import { readNoteContent } from '../../support/records';
 import { openTestCore } from '../../support/test_core';
 import { decryptBackupText } from './reference_decryptor';
 

@@ -3,7 +3,7 @@ import { inspect } from 'node:util';
 import { deleteAccount, readAccountPassword, saveAccount } from '../../../core/accounts/accounts';
 import { deleteGroup, saveGroup } from '../../../core/accounts/groups';
 import { linkNote } from '../../../core/notes/note_links';
-import { deleteNote, readNoteContent } from '../../../core/notes/notes';
+import { deleteNote } from '../../../core/notes/notes';
 import { HOUR_MS } from '../../../core/reminders/durations';
 import { setNoteRemind } from '../../../core/reminders/reminders';
 import { discardDraft } from '../../../core/vault/drafts';
@@ -20,6 +20,7 @@ import {
     addNote,
     addReminder,
     editNote,
+    readNoteContent,
 } from '../../support/records';
 import { createTestVault, restartCore } from '../../support/test_core';
 

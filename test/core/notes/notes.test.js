@@ -5,13 +5,13 @@ import {
     saveAccount,
 } from '../../../core/accounts/accounts';
 import { countAccountNotes } from '../../../core/notes/note_lists';
-import { deleteNote, EMPTY_SCHEDULE, getNote, readNoteContent } from '../../../core/notes/notes';
+import { deleteNote, EMPTY_SCHEDULE, getNote } from '../../../core/notes/notes';
 import { HOUR_MS } from '../../../core/reminders/durations';
 import { lockVault } from '../../../core/vault/session';
 import { unlockVault } from '../../../core/vault/unlock';
 import { MASTER_PASSWORD } from '../../../dev/test_logins';
 import { captureError } from '../../support/errors';
-import { addAccount, addNote, addReminder, editNote } from '../../support/records';
+import { addAccount, addNote, addReminder, editNote, readNoteContent } from '../../support/records';
 import { createTestVault } from '../../support/test_core';
 
 const NOTE_TIME = Date.parse('2027-03-01T09:00Z');

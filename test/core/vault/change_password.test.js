@@ -1,5 +1,4 @@
 import { readAccountPassword } from '../../../core/accounts/accounts';
-import { readNoteContent } from '../../../core/notes/notes';
 import { decryptDraft, getDraft } from '../../../core/vault/drafts';
 import { describeSecret } from '../../../core/vault/secrets';
 import { isUnlocked, lockVault, requireKey } from '../../../core/vault/session';
@@ -12,7 +11,13 @@ import {
 } from '../../../dev/test_logins';
 import { dumpTables } from '../../support/database_inspection';
 import { attemptUnlock, changeToNewPassword } from '../../support/master_password';
-import { addAccount, addDraft, addNote, corruptSecret } from '../../support/records';
+import {
+    addAccount,
+    addDraft,
+    addNote,
+    corruptSecret,
+    readNoteContent,
+} from '../../support/records';
 import { createTestVault, restartCore } from '../../support/test_core';
 
 const SECRETS = { account: '  k9 Tz ', note: '密碼\n4821', draft: { password: 'unsaved' } };

@@ -1,9 +1,14 @@
 import { readAccountPassword, saveAccount } from '../../../core/accounts/accounts';
-import { readNoteContent } from '../../../core/notes/notes';
 import { describeSecret, writeSecretColumns } from '../../../core/vault/secrets';
 import { lockVault } from '../../../core/vault/session';
 import { captureError } from '../../support/errors';
-import { addAccount, addNote, corruptSecret, getCiphertext } from '../../support/records';
+import {
+    addAccount,
+    addNote,
+    corruptSecret,
+    getCiphertext,
+    readNoteContent,
+} from '../../support/records';
 import { createTestVault } from '../../support/test_core';
 
 let core;
