@@ -18,12 +18,15 @@ export function LinkButton({ label, icon, color = 'accent', onPress }) {
 }
 
 const styles = StyleSheet.create({
+    // The padding widens a short label's touch target without moving the label.
     link: {
         flexDirection: 'row',
         flexShrink: 1,
         alignItems: 'center',
-        justifyContent: 'flex-end',
+        justifyContent: 'center',
         gap: spacing.xs,
+        marginHorizontal: -spacing.sm,
+        paddingHorizontal: spacing.sm,
     },
     label: { flexShrink: 1 },
 });

@@ -20,7 +20,11 @@ export function ReplaceDataDialog({ backup, target, onConfirm, onClose }) {
                 </AppText>
                 <BackupFileCard fileName={backup.fileName} exportedAt={backup.exportedAt} />
             </View>
-            <Button variant="danger" label={t('backup.replace.action')} onPress={onConfirm} />
+            {target.isEmpty ? (
+                <Button label={t('common.continue')} onPress={onConfirm} />
+            ) : (
+                <Button variant="danger" label={t('backup.replace.action')} onPress={onConfirm} />
+            )}
             <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
         </Dialog>
     );

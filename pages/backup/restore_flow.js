@@ -8,6 +8,7 @@ import { RestoreSummarySheet } from './restore_summary_sheet';
 /**
  * The steps of a restore. None reads the database, which may not open; `target` stands for it:
  * - `warning`: translated text on what is replaced, and optionally its `recordCounts`
+ * - `isEmpty`: true at first run, when there is no data to lose
  * - `isUnderLockout(backup)`: whether the vault's lockout covers the backup's password
  * - `restore(request)`: has the arguments and result of `restoreBackup`
  */

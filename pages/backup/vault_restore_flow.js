@@ -17,6 +17,7 @@ export function VaultRestoreFlow({ onClose }) {
     const target = {
         warning: t(isSetUp ? 'backup.replace.warning' : 'backup.replace.firstRunWarning'),
         recordCounts: isSetUp ? recordCounts : null,
+        isEmpty: !isSetUp,
         isUnderLockout: (backup) => hasCurrentSalt(core, backup),
         restore: (request) => restoreBackup(core, request),
     };

@@ -47,19 +47,24 @@ export function NoteMenu({ note, account, isCompact, onDeleted }) {
         isDestructive: true,
         onPress: deletePrompt.open,
     };
-    const canUnlink = account && note.accountCount > 1;
+    const { accountCount } = note;
+    const isShared = accountCount > 1;
 
     return (
         <>
             <MenuButton
                 isCompact={isCompact}
                 title={note.name}
-                items={canUnlink ? [unlinkItem, deleteItem] : [deleteItem]}
+                items={account && isShared ? [unlinkItem, deleteItem] : [deleteItem]}
             />
             {deletePrompt.isOpen && (
                 <DeleteDialog
                     name={note.name}
-                    message={t('notes.delete.message', { count: note.accountCount })}
+                    message={
+                        isShared
+                            ? t('notes.delete.sharedMessage', { accountCount })
+                            : t('notes.delete.message')
+                    }
                     onConfirm={handleDelete}
                     onDismiss={deletePrompt.close}
                 />

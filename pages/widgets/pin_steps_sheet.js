@@ -9,14 +9,22 @@ import { WidgetSteps } from './widget_steps';
 /** For an iOS `slotId`, or without one for an Android launcher that has no pin prompt. */
 export function PinStepsSheet({ note: { name }, slotId, onDismiss }) {
     const { t } = useTranslation();
+    const slot = slotId && t(`widgets.sources.${slotId}`);
     const message = slotId
-        ? t('widgets.add.pinned', { name, slot: t(`widgets.sources.${slotId}`) })
+        ? t('widgets.add.pinned', { name, slot })
         : t('widgets.add.manual', { name, minuteCount: PIN_TIMEOUT_MINUTES });
+    const steps = slotId
+        ? [
+              t('widgets.ios.open'),
+              t('widgets.ios.addReminder'),
+              t('widgets.ios.configureSlot', { slot }),
+          ]
+        : [t('widgets.android.open'), t('widgets.android.addReminder')];
 
     return (
         <Sheet title={t('widgets.add.action')} onDismiss={onDismiss}>
             <Banner tone="accent" icon="pin-outline" message={message} />
-            <WidgetSteps slotId={slotId} />
+            <WidgetSteps steps={steps} />
             <Button label={t('common.done')} onPress={onDismiss} />
         </Sheet>
     );

@@ -18,6 +18,7 @@ export function WidgetHelpScreen() {
     const { t } = useTranslation();
     const { platform } = useCore().widgets;
     const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+    const steps = ['open', 'add', 'configure'].map((step) => t(`widgets.${platform}.${step}`));
 
     return (
         <Screen>
@@ -26,7 +27,7 @@ export function WidgetHelpScreen() {
                 <WidgetPicture />
                 <SectionLabel label={t('widgets.help.steps')} />
                 <Card style={styles.steps}>
-                    <WidgetSteps />
+                    <WidgetSteps steps={steps} />
                 </Card>
                 {platform === 'ios' && (
                     <>

@@ -1,23 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/app_text';
-import { useCore } from '../../state/core_context';
 import { createStylesHook } from '../../theme/theme_context';
 import { MAX_CHROME_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 
-/** How to add a widget on this platform. With `slotId`, the last step names that iOS slot. */
-export function WidgetSteps({ slotId }) {
-    const { t } = useTranslation();
-    const { platform } = useCore().widgets;
+/** Numbers the translated `steps`. */
+export function WidgetSteps({ steps }) {
     const styles = useStyles();
-    const steps = [
-        t(`widgets.${platform}.open`),
-        t(`widgets.${platform}.place`),
-        slotId
-            ? t('widgets.ios.configureSlot', { slot: t(`widgets.sources.${slotId}`) })
-            : t(`widgets.${platform}.configure`),
-    ];
 
     return (
         <View style={styles.steps}>

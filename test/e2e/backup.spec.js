@@ -32,9 +32,7 @@ async function chooseFile(page, file) {
     await (await fileChooser).setFiles(file);
 }
 
-async function restoreFile(page, path, password) {
-    await chooseFile(page, path);
-    await clickButton(page, 'Replace all data');
+async function submitBackupPassword(page, password) {
     await fillField(page, 'Backup’s master password', password);
     await clickButton(page, 'Restore backup');
     await clickButton(page, 'Done');
@@ -56,7 +54,9 @@ test('a new install restores every record and schedules the same reminders', asy
     const newInstall = await browser.newPage();
     await newInstall.goto('/');
     await clickButton(newInstall, 'Restore from a backup');
-    await restoreFile(newInstall, originalPath, SAMPLE_MASTER_PASSWORD);
+    await chooseFile(newInstall, originalPath);
+    await clickButton(newInstall, 'Continue');
+    await submitBackupPassword(newInstall, SAMPLE_MASTER_PASSWORD);
     await expect(newInstall.getByText('Harbor Bank')).toBeVisible();
 
     // A restore drops each `notificationId`, so they match only once they are scheduled again.
@@ -70,7 +70,9 @@ test('a restored secret opens after a reload', async ({ page }) => {
     await createVault(page);
     await openTab(page, 'Settings');
     await clickButton(page, 'Restore');
-    await restoreFile(page, FIXTURE_PATH, MASTER_PASSWORD);
+    await chooseFile(page, FIXTURE_PATH);
+    await clickButton(page, 'Replace all data');
+    await submitBackupPassword(page, MASTER_PASSWORD);
 
     await page.reload();
     await clickButton(page, 'Unlock vault');

@@ -31,6 +31,14 @@ test.each([
     ).toEqual([]);
 });
 
+// Chinese has one plural form. Its `_one` texts serve only engines without Intl.PluralRules.
+test.each(['zh-Hans', 'zh-Hant'])('%s has the same text for one as for many', (language) => {
+    const texts = Object.fromEntries(listEntries(CATALOGUES[language]));
+    expect(
+        Object.keys(texts).filter((key) => texts[key] !== texts[key.replace(/_one$/, '_other')]),
+    ).toEqual([]);
+});
+
 test.each([
     ['en', '1 note'],
     ['zh-Hans', '1 条笔记'],

@@ -37,6 +37,27 @@ describe('the account list', () => {
     });
 });
 
+describe('a note card', () => {
+    const birthday = {
+        name: 'Birthday',
+        noteTime: Date.parse('1960-02-29T09:00:00Z'),
+        repeat: 'yearly',
+        accountIds: ['bank'],
+    };
+
+    beforeEach(() => openBank({ seed: (core) => addNote(core, birthday) }));
+
+    test('shows the note time', () => {
+        expect(screen.getByRole('button', { name: /^Birthday/ })).toHaveTextContent(
+            /Feb 29, 1960,\s*9:00 AM/,
+        );
+    });
+
+    test('shows a labelled repeat icon', () => {
+        expect(screen.getByLabelText('Yearly')).toBeOnTheScreen();
+    });
+});
+
 describe('deleting an account', () => {
     test('asks to unlock first', async () => {
         await openBank({ isUnlocked: false });

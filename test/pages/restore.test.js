@@ -48,7 +48,8 @@ async function submitPassword(password = MASTER_PASSWORD) {
 test('restores the records and the reminders into a new install', async () => {
     const core = await launchApp();
     await pressButton('Restore from a backup');
-    await confirmFile(core);
+    await chooseFile(core);
+    await pressButton('Continue');
     await submitPassword();
     await pressButton('Done');
     expect(screen.getByText('青山銀行')).toBeOnTheScreen();
