@@ -146,12 +146,12 @@ export async function requestNotificationPermission(core) {
 }
 
 export function startNotifications(core) {
-    const reconcile = () => reconcileNotifications(core);
-    reconcile();
+    const requestReconciliation = () => reconcileNotifications(core);
+    requestReconciliation();
     return [
-        subscribeToTopics(core, [TOPICS.notes, TOPICS.vault], reconcile),
-        core.resumes.subscribe(reconcile),
-        core.localeStore.subscribe(reconcile),
-        core.scheduler.subscribeToDelivery(reconcile),
+        subscribeToTopics(core, [TOPICS.notes, TOPICS.vault], requestReconciliation),
+        core.resumes.subscribe(requestReconciliation),
+        core.localeStore.subscribe(requestReconciliation),
+        core.scheduler.subscribeToDelivery(requestReconciliation),
     ];
 }

@@ -17,12 +17,12 @@ export function refreshWidgets(core) {
 }
 
 export function startWidgets(core) {
-    const refresh = () => refreshWidgets(core);
-    refresh();
+    const requestRefresh = () => refreshWidgets(core);
+    requestRefresh();
     return [
-        subscribeToTopics(core, WIDGET_TOPICS, refresh),
+        subscribeToTopics(core, WIDGET_TOPICS, requestRefresh),
         // Also on leaving the app, so that the home screen opens on a current countdown.
-        core.appState.subscribe(refresh),
-        core.localeStore.subscribe(refresh),
+        core.appState.subscribe(requestRefresh),
+        core.localeStore.subscribe(requestRefresh),
     ];
 }

@@ -29,7 +29,7 @@ describe('a database that will not open', () => {
         expect(screen.getByRole('heading', { name: '无法打开保险库' })).toBeOnTheScreen();
     });
 
-    test('starts on a retry once the cause is gone', async () => {
+    test('starts on a retry once the cause is resolved', async () => {
         const adapters = await createScreenAdapters();
         jest.spyOn(adapters.database, 'open').mockImplementationOnce(() => {
             throw new Error('database is locked');

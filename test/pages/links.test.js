@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getNotificationId } from '../../core/reminders/notification_id';
+import { createLinkAction } from '../../navigation/linking';
 import { openBank, seedBank } from '../support/bank_vault';
 import { actAndFlush, renderApp } from '../support/render_app';
 import { fillField, pressButton } from '../support/user_actions';
@@ -42,10 +43,9 @@ test('keeps an open editor under the tapped note', async () => {
     expect(screen.getByLabelText('Note content')).toHaveDisplayValue('Half typed');
 });
 
-test('ignores the query of a note link', async () => {
-    const core = await renderApp({ seed: seedBank });
-    await actAndFlush(() => core.links.open('hushbell://notes/pin?noteId=other'));
-    expect(screen.getByLabelText('Note name')).toHaveDisplayValue('PIN');
+test('takes no route params from the query of a link', () => {
+    const action = createLinkAction('hushbell://notes/pin?accountId=bank');
+    expect(action.payload.params).toEqual({ noteId: 'pin' });
 });
 
 test.each([

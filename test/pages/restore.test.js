@@ -12,6 +12,7 @@ import {
     mountApp,
     renderApp,
 } from '../support/render_app';
+import { openTodos, runAccessibilityAction } from '../support/todo_screen';
 import { fillField, openTab, pressButton, suspendAndResume } from '../support/user_actions';
 
 const PASSWORD_LABEL = 'Backup’s master password';
@@ -66,6 +67,17 @@ test('restores from "Forgot your password?" while locked', async () => {
     await confirmFile(core);
     await submitPassword();
     expect(screen.getByText(SUMMARY_TEXT)).toBeOnTheScreen();
+});
+
+test('removes an Undo that would write into the restored data', async () => {
+    const core = await openTodos(['Pay']);
+    await runAccessibilityAction('Pay', 'delete');
+    await openTab('Settings');
+    await pressButton('Restore');
+    await confirmFile(core);
+    await submitPassword();
+    await pressButton('Done');
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
 });
 
 test('resets navigation to Accounts', async () => {

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { WRONG_MASTER_PASSWORD } from '../../dev/test_logins';
 import { openBank } from '../support/bank_vault';
-import { restartApp } from '../support/render_app';
+import { actAndFlush, restartApp } from '../support/render_app';
 import { advanceClock, fillField, pressButton, submitUnlockSheet } from '../support/user_actions';
 
 async function openUnlockSheet() {
@@ -55,6 +55,17 @@ describe('a wrong password', () => {
         await openUnlockSheet();
         await failAttempts(2);
         expect(screen.getByText('3 tries, then 30 s wait')).toBeOnTheScreen();
+    });
+
+    test('counts a double submit as one attempt', async () => {
+        await openUnlockSheet();
+        await fillField('Master password', WRONG_MASTER_PASSWORD);
+        const field = screen.getByLabelText('Master password');
+        await actAndFlush(() => {
+            fireEvent(field, 'submitEditing');
+            fireEvent(field, 'submitEditing');
+        });
+        expect(screen.getByText('4 tries, then 30 s wait')).toBeOnTheScreen();
     });
 
     test('vibrates each time', async () => {
