@@ -5,8 +5,9 @@ import { DAY_MS, SECOND_MS } from './durations';
 
 dayjs.extend(utc);
 
-// Constructing a DateTimeFormat is slow on Hermes.
+// Both constructing and calling a DateTimeFormat are slow, so the results are memoized.
 const formatters = new Map();
+const dayStartOffsets = new Map();
 
 function getFormatter(timeZone) {
     if (!formatters.has(timeZone)) {
@@ -25,7 +26,7 @@ function getFormatter(timeZone) {
     return formatters.get(timeZone);
 }
 
-function getUtcOffsetMs(instant, timeZone) {
+function computeUtcOffsetMs(instant, timeZone) {
     const fields = {};
     for (const { type, value } of getFormatter(timeZone).formatToParts(instant)) {
         fields[type] = Number(value);
@@ -34,6 +35,22 @@ function getUtcOffsetMs(instant, timeZone) {
     // `hour12: false` formats midnight as 24 on some engines.
     const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute, second);
     return wallClockMs - Math.floor(instant / SECOND_MS) * SECOND_MS;
+}
+
+/** `dayIndex` counts UTC days from the epoch. */
+function getDayStartOffsetMs(dayIndex, timeZone) {
+    const key = `${timeZone}:${dayIndex}`;
+    if (!dayStartOffsets.has(key)) {
+        dayStartOffsets.set(key, computeUtcOffsetMs(dayIndex * DAY_MS, timeZone));
+    }
+    return dayStartOffsets.get(key);
+}
+
+function getUtcOffsetMs(instant, timeZone) {
+    const dayIndex = Math.floor(instant / DAY_MS);
+    const offsetMs = getDayStartOffsetMs(dayIndex, timeZone);
+    const hasTransition = offsetMs !== getDayStartOffsetMs(dayIndex + 1, timeZone);
+    return hasTransition ? computeUtcOffsetMs(instant, timeZone) : offsetMs;
 }
 
 export function isValidTimeZone(timeZone) {
