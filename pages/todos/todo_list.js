@@ -4,7 +4,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { TOAST_CLEARANCE } from '../../components/toast';
 import { listTodos } from '../../core/todos/todos';
-import { usePagedQuery } from '../../state/use_query';
+import { useQuery } from '../../state/use_query';
 import { spacing } from '../../theme/tokens';
 import { AllDoneCard } from './all_done_card';
 import { CompletedSection } from './completed_section';
@@ -17,9 +17,9 @@ import { useEditorScroll } from './use_editor_scroll';
 export function TodoList({ listRef, openCount, completedCount }) {
     const viewportRef = useRef(null);
     const editorScroll = useEditorScroll(listRef, viewportRef);
-    const { rows: todos, loadMore } = usePagedQuery(listTodos, { done: false });
-    const { dragProps, cancelDrag } = useDragReorder(todos, loadMore);
-    const hasCompletedSection = completedCount > 0 && todos.length === openCount;
+    // Not paged: the list aborts a drag when its data changes, so a drag could not leave its page.
+    const todos = useQuery(listTodos, { done: false });
+    const { dragProps, cancelDrag } = useDragReorder(todos);
 
     function handleScrollBeginDrag() {
         Keyboard.dismiss();
@@ -56,7 +56,7 @@ export function TodoList({ listRef, openCount, completedCount }) {
                 renderItem={renderTodo}
                 ListEmptyComponent={AllDoneCard}
                 ListFooterComponent={
-                    hasCompletedSection ? (
+                    completedCount > 0 ? (
                         <CompletedSection
                             completedCount={completedCount}
                             editorScroll={editorScroll}

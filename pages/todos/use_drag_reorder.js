@@ -16,13 +16,12 @@ const PRESSED_ACTIVATION_DISTANCE = 1;
 const DRAG_SPRING = { ...ROW_SPRING, reduceMotion: ReduceMotion.Never };
 
 /** Returns the props of a DraggableFlatList that reorders `todos`, and `cancelDrag`. */
-export function useDragReorder(todos, loadMore) {
+export function useDragReorder(todos) {
     const core = useCore();
     const runCommand = useRunCommand();
     // `{ id, isPressed, hasScrolled }` from the press of a handle until the dropped row settles.
     const [drag, setDrag] = useState(null);
     const [remountCounts, setRemountCounts] = useState(new Map());
-    const isLoadDeferredRef = useRef(false);
     const animatedValuesRef = useRef(null);
     const outerScrollOffset = useSharedValue(0);
     const isPressed = drag?.isPressed ?? false;
@@ -40,10 +39,6 @@ export function useDragReorder(todos, loadMore) {
             movedIds.forEach((id) => nextCounts.set(id, (counts.get(id) ?? 0) + 1));
             return nextCounts;
         });
-        if (isLoadDeferredRef.current) {
-            isLoadDeferredRef.current = false;
-            loadMore();
-        }
     }
 
     /** Ends a drag whose release the list did not report. Otherwise it does nothing. */
@@ -78,15 +73,6 @@ export function useDragReorder(todos, loadMore) {
         animatedValuesRef.current?.viewableIndexMax.set(Infinity);
     }
 
-    // The list aborts a drag when its data changes.
-    function handleEndReached() {
-        if (drag) {
-            isLoadDeferredRef.current = true;
-        } else {
-            loadMore();
-        }
-    }
-
     return {
         cancelDrag,
         dragProps: {
@@ -109,7 +95,6 @@ export function useDragReorder(todos, loadMore) {
             onViewableItemsChanged: handleViewableItemsChanged,
             onRelease: () => updateDrag({ isPressed: false }),
             onDragEnd: handleDragEnd,
-            onEndReached: handleEndReached,
         },
     };
 }

@@ -6,8 +6,8 @@ const PAN_STEP_COUNT = 12;
 const MAX_DRAG_STEP = 40;
 const DRAG_TOLERANCE = 6;
 const GESTURE_TIMEOUT_MS = 90_000;
-const TWO_PAGE_LIST = Array.from({ length: 52 }, (_, index) => `Todo ${index}`);
-const LONG_LIST = TWO_PAGE_LIST.slice(0, 20);
+const AUTOSCROLL_LIST = Array.from({ length: 52 }, (_, index) => `Todo ${index}`);
+const LONG_LIST = AUTOSCROLL_LIST.slice(0, 20);
 
 test.use({ hasTouch: true });
 
@@ -182,8 +182,8 @@ test('keeps the scroll position during a drag in a scrolled list', async ({ page
     expect((await getCenter(getByLabel(page, 'Todo 19'))).y).toBe(y);
 });
 
-test('continues a drag that scrolls to the end of the loaded page', async ({ page }) => {
-    await openTodos(page, TWO_PAGE_LIST);
+test('scrolls a long list while a dragged row is held at its edge', async ({ page }) => {
+    await openTodos(page, AUTOSCROLL_LIST);
     const gesture = await startGesture(page, 'Reorder Todo 9');
     await moveRowToY(page, gesture, 'Todo 9', 722);
     await expect(getByLabel(page, 'Todo 36')).toBeInViewport({ timeout: GESTURE_TIMEOUT_MS });

@@ -129,7 +129,7 @@ test('reports a failed check and leaves the todo open', async () => {
     expect(listRowTexts({ checked: false })).toEqual(['Call']);
 });
 
-test('counts the todos beyond the loaded page', async () => {
+test('counts the todos beyond the rendered rows', async () => {
     await openTodos(createNumberedTexts(1000));
     expect(screen.getByText('1,000 open')).toBeOnTheScreen();
 });
