@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.xs,
         paddingTop: spacing.sm,
     },
-    label: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+    label: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: spacing.sm },
 });
